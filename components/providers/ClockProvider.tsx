@@ -1,0 +1,44 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+
+import { toLocalDateTime, type LocalDateTime } from '@/lib/domain/localDateTime';
+import { CalendarPreferencesContext, TimeOfDayContext, TodayContext } from '@/lib/hooks/useClock';
+import { useForegroundListener } from '@/lib/hooks/useForegroundListener';
+import type { CalendarPreferences, Clock } from '@/lib/services/services';
+import { useServices } from '@/lib/services/ServicesContext';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+function readClock(clock: Clock): LocalDateTime & CalendarPreferences {
+  const preferences = clock.getCalendarPreferences();
+  return { ...preferences, ...toLocalDateTime(clock.getInstant(), preferences.timeZone) };
+}
+
+/** Reads the clock at the start of every minute and on each return to the foreground. */
+export function ClockProvider({ children }: PropsWithChildren): ReactElement {
+  const { clock } = useServices();
+  const [reading, setReading] = useState(() => readClock(clock));
+
+  useForegroundListener(() => setReading(readClock(clock)));
+  useEffect(() => {
+    const elapsedMs = clock.getInstant().getTime() % MILLISECONDS_PER_MINUTE;
+    const timer = setTimeout(
+      () => setReading(readClock(clock)),
+      MILLISECONDS_PER_MINUTE - elapsedMs,
+    );
+    return () => clearTimeout(timer);
+  }, [clock, reading]);
+
+  const { timeZone, uses24HourClock, firstWeekdayIndex } = reading;
+  const preferences = useMemo(
+    () => ({ timeZone, uses24HourClock, firstWeekdayIndex }),
+    [timeZone, uses24HourClock, firstWeekdayIndex],
+  );
+
+  return (
+    <CalendarPreferencesContext value={preferences}>
+      <TodayContext value={reading.date}>
+        <TimeOfDayContext value={reading.time}>{children}</TimeOfDayContext>
+      </TodayContext>
+    </CalendarPreferencesContext>
+  );
+}

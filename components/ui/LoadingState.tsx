@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/lib/constants/layout';
+import { useColors } from '@/lib/hooks/useColors';
+
+import { FadeIn } from './FadeIn';
+
+/** Most reads finish sooner, and a spinner that shows for one frame looks like a flicker. */
+const SPINNER_DELAY_MS = 200;
+
+export function LoadingState(): ReactElement {
+  const colors = useColors();
+  return (
+    <FadeIn delayMs={SPINNER_DELAY_MS} style={styles.container}>
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.actionBackground} />
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { SPACING } from '@/lib/constants/layout';
+import { useColors } from '@/lib/hooks/useColors';
+import { useElementWidth } from '@/lib/hooks/useElementWidth';
+
+interface SegmentedProgressProps {
+  label: string;
+  value: number;
+  segmentCount: number;
+  height: number;
+}
+
+export function SegmentedProgress({
+  label,
+  value,
+  segmentCount,
+  height,
+}: SegmentedProgressProps): ReactElement {
+  const colors = useColors();
+  const { width, onLayout } = useElementWidth();
+  const segmentStep = (width + SPACING.xs) / segmentCount;
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={segmentCount}
+      aria-valuenow={value}
+      onLayout={onLayout}
+      style={{ height }}
+    >
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          {Array.from({ length: segmentCount }, (_, index) => (
+            <Rect
+              key={index}
+              x={index * segmentStep}
+              width={segmentStep - SPACING.xs}
+              height={height}
+              rx={height / 2}
+              fill={index < value ? colors.actionBackground : colors.divider}
+            />
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}

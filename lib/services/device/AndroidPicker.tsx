@@ -1,0 +1,29 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useToast } from '@/lib/hooks/useToast';
+import { useCalendarPreferences } from '@/lib/hooks/useClock';
+
+import type { PickerProps } from '../services';
+import { toNativePickerOptions, toPickerValue } from './pickerValues';
+
+export function AndroidPicker({ request, onClose }: PickerProps): null {
+  const { uses24HourClock } = useCalendarPreferences();
+  const displayToast = useToast();
+
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      ...toNativePickerOptions(request),
+      is24Hour: uses24HourClock,
+      onValueChange: (_event, instant) => onClose(toPickerValue(request.mode, instant)),
+      onDismiss: () => onClose(null),
+      onError: () => {
+        displayToast('Could not open the picker, try again');
+        onClose(null);
+      },
+    });
+  });
+  useEffect(() => openDialog(), []);
+
+  return null;
+}
