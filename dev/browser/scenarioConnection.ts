@@ -1,0 +1,36 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { SqlConnection } from '@/lib/database/connection';
+import { toLocalDateTime } from '@/lib/domain/localDateTime';
+
+import { SCENARIOS } from '../sample-data/scenarios';
+import { seedDatabase } from '../sample-data/seedDatabase';
+import { browserClock } from './browserClock';
+
+async function openScenarioDatabase(scenarioName: string): Promise<SqlConnection> {
+  const createSeed = SCENARIOS[scenarioName];
+  if (!createSeed) {
+    throw new RangeError(
+      `scenario "${scenarioName}" is not one of ${Object.keys(SCENARIOS).join(', ')}`,
+    );
+  }
+  const { timeZone } = browserClock.getCalendarPreferences();
+  const connection = await openDatabaseAsync(':memory:');
+  await seedDatabase(
+    connection,
+    createSeed(toLocalDateTime(browserClock.getInstant(), timeZone).date),
+  );
+  performance.mark('scenario-seeded');
+  return {
+    execAsync: (sql) => connection.execAsync(sql),
+    runAsync: (sql, parameters) => connection.runAsync(sql, parameters),
+    getAllAsync: (sql, parameters) => connection.getAllAsync(sql, parameters),
+    // The app closes its connection after a failure, which would erase an in-memory database.
+    closeAsync: async () => {},
+  };
+}
+
+export function createScenarioOpener(scenarioName: string): () => Promise<SqlConnection> {
+  const connection = openScenarioDatabase(scenarioName);
+  return () => connection;
+}

@@ -1,0 +1,34 @@
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+
+import type { SqlConnection, SqlValue } from '@/lib/database/connection';
+
+/** Opens an in-memory database on real SQLite, from the bytes of a database file if given. */
+export async function openSqlJsDatabase(fileBytes?: Uint8Array): Promise<SqlJsDatabase> {
+  const sqlJs = await initSqlJs();
+  return new sqlJs.Database(fileBytes);
+}
+
+export function createSqlJsConnection(database: SqlJsDatabase): SqlConnection {
+  return {
+    async execAsync(sql) {
+      database.exec(sql);
+    },
+    async runAsync(sql, parameters) {
+      database.run(sql, parameters);
+    },
+    async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
+      const statement = database.prepare(sql, parameters);
+      try {
+        const rows: Row[] = [];
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+    async closeAsync() {
+      // `export` closes and reopens the file, which rolls back an open transaction as a close does.
+      database.export();
+    },
+  };
+}

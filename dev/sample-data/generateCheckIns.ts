@@ -1,0 +1,110 @@
+import {
+  getWeekdayIndex,
+  listDatesEndingOn,
+  toDayNumber,
+  type CalendarDate,
+} from '@/lib/domain/calendarDate';
+import { includesMode, type CheckIn, type CheckInMode } from '@/lib/domain/checkIn';
+import { MINUTES_PER_HOUR, toClockTime, type ClockTime } from '@/lib/domain/clockTime';
+
+import { createRandomSource, type RandomSource } from './random';
+
+const NOTES = ['Long walk after lunch.', 'Deadline day, ate at my desk.', 'Dinner with friends 🎉'];
+
+interface GenerationOptions {
+  count: number;
+  endDate: CalendarDate;
+  seed?: number;
+  /** Each day takes one of these at random. */
+  modes?: CheckInMode[];
+  /** The probability that a day before `endDate` has no check-in. */
+  gapRate?: number;
+}
+
+/** Returns a UUID that depends only on `serialNumber`. */
+export function createSampleId(serialNumber: number): string {
+  return `00000000-0000-4000-8000-${String(serialNumber).padStart(12, '0')}`;
+}
+
+function toRating(value: number): number {
+  return Math.min(5, Math.max(1, Math.round(value)));
+}
+
+function toRoundedTime(hours: number): ClockTime {
+  return toClockTime(Math.round((hours * MINUTES_PER_HOUR) / 5) * 5);
+}
+
+function pickItem<Item>(random: RandomSource, items: Item[]): Item {
+  return items[Math.floor(random.nextUniform() * items.length)] as Item;
+}
+
+/** Late caffeine shortens the next night, morning light lifts energy and exercise lifts mood. */
+function generateCheckIn(
+  random: RandomSource,
+  date: CalendarDate,
+  mode: CheckInMode,
+  previousCheckIn: CheckIn | undefined,
+): CheckIn {
+  const vary = (center: number, deviation: number): number =>
+    center + deviation * random.nextNormal();
+  const isWeekend = [0, 6].includes(getWeekdayIndex(date));
+  const followsLateCaffeine = (previousCheckIn?.lastCaffeineTime ?? '00:00') > '14:00';
+  const wakeHours = vary(isWeekend ? 7.4 : 6.9, 0.25);
+  const sleepHours = vary(followsLateCaffeine ? 6.8 : 7.6, 0.45);
+  const morningLight = random.nextUniform() < 0.45;
+  const exerciseMinutes = pickItem(random, [0, 0, 15, 30, 45, 60]);
+  const caffeineCount = pickItem(random, [0, 1, 2, 2, 3]);
+  const slump = pickItem(random, ['none', 'mild', 'mild', 'strong'] as const);
+  // A slow wave gives the trend charts visible structure.
+  const baseline = 3.1 + 0.35 * Math.sin(toDayNumber(date) / 9) + 0.4 * (sleepHours - 7.3);
+  const isStandard = includesMode(mode, 'standard');
+  const isDeep = includesMode(mode, 'deep');
+  const timestamp = `${date}T19:00:00.000Z`;
+
+  return {
+    id: createSampleId(toDayNumber(date)),
+    date,
+    mode,
+    bedTime: toRoundedTime(wakeHours - sleepHours),
+    wakeTime: toRoundedTime(wakeHours),
+    meals: pickItem(random, [2, 3, 3, 3, 4]),
+    energyMorning: toRating(vary(baseline + (morningLight ? 0.9 : 0.2), 0.8)),
+    energyAfternoon: toRating(vary(baseline + 0.2, 0.8)),
+    energyEvening: toRating(vary(baseline - 0.2, 0.8)),
+    mood: toRating(vary(baseline + (exerciseMinutes >= 20 ? 1 : 0.1), 0.7)),
+    focus: toRating(vary(baseline + 0.2, 0.8)),
+    caffeineCount: isStandard ? caffeineCount : null,
+    lastCaffeineTime:
+      isStandard && caffeineCount > 0 ? toRoundedTime(vary(9.5 + 2 * caffeineCount, 1.3)) : null,
+    morningLight: isStandard ? morningLight : null,
+    exerciseMinutes: isStandard ? exerciseMinutes : null,
+    stress: isStandard ? toRating(vary(5.7 - baseline, 0.8)) : null,
+    peakEnergyTime: isDeep ? toRoundedTime(vary(10.5, 0.9)) : null,
+    slump: isDeep ? slump : null,
+    slumpTime: isDeep && slump !== 'none' ? toRoundedTime(vary(15, 0.6)) : null,
+    sleepQuality: isDeep ? toRating(vary(sleepHours - 3.9, 0.6)) : null,
+    note: random.nextUniform() < 0.12 ? pickItem(random, NOTES) : null,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  };
+}
+
+/** Returns `count` realistic check-ins, oldest first, the last dated `endDate`. */
+export function generateCheckIns({
+  count,
+  endDate,
+  seed = 1,
+  modes = ['quick', 'standard', 'standard', 'deep', 'deep'],
+  gapRate = 0,
+}: GenerationOptions): CheckIn[] {
+  const random = createRandomSource(seed);
+  const dates = listDatesEndingOn(endDate, count * 2)
+    .filter((date) => date === endDate || random.nextUniform() >= gapRate)
+    .slice(-count);
+
+  const checkIns: CheckIn[] = [];
+  for (const date of dates) {
+    checkIns.push(generateCheckIn(random, date, pickItem(random, modes), checkIns.at(-1)));
+  }
+  return checkIns;
+}

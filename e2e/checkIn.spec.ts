@@ -1,0 +1,38 @@
+import { fillQuickFields, pressButton, pressRadio, pressTab } from './support/actions';
+import { expect, test } from './support/test';
+
+test('keeps a saved check-in after a reload', async ({ page }) => {
+  await page.goto('/');
+  await pressButton(page, /^Quick check-in/);
+  await fillQuickFields(page);
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Checked in')).toBeVisible();
+
+  await page.reload();
+
+  await expect(page.getByRole('img', { name: 'Streak, 1 of 21 days' })).toBeVisible();
+  await pressTab(page, 'History');
+  await expect(page.getByText('Sleep 7.5 h')).toBeVisible();
+});
+
+test('sets a rating by dragging its slider', async ({ page }) => {
+  await page.goto('/check-in?scenario=empty');
+  const slider = page.getByTestId('Morning energy slider');
+
+  await slider.dragTo(slider, {
+    sourcePosition: { x: 15, y: 18 },
+    targetPosition: { x: 235, y: 18 },
+  });
+
+  await expect(page.getByRole('radio', { name: /^Morning energy, 4/ })).toBeChecked();
+});
+
+test('scrolls to the first invalid field', async ({ page }) => {
+  await page.goto('/check-in?scenario=empty');
+  await fillQuickFields(page);
+  await pressRadio(page, 'Deep');
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Enter 0 to 15 drinks')).toBeInViewport();
+});

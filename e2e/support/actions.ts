@@ -1,0 +1,40 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { PreviewFaults } from '@/dev/browser/previewFaults';
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function pressRadio(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export function pressTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export async function pickValue(page: Page, fieldLabel: string, value: string) {
+  await pressButton(page, new RegExp(`^${fieldLabel},`));
+  await page.getByLabel('Picker value').fill(value);
+  await pressButton(page, 'Done');
+  await expect(page.getByLabel('Picker value')).toBeHidden();
+}
+
+export async function rateQuickFields(page: Page) {
+  await pressRadio(page, /^Morning energy, 4/);
+  await pressRadio(page, /^Afternoon energy, 2/);
+  await pressRadio(page, /^Evening energy, 3/);
+  await pressRadio(page, /^Mood, 4/);
+  await pressRadio(page, /^Focus, 3/);
+}
+
+export async function fillQuickFields(page: Page, bedTime = '23:30', wakeTime = '07:00') {
+  await pickValue(page, 'Bedtime', bedTime);
+  await pickValue(page, 'Wake time', wakeTime);
+  await rateQuickFields(page);
+}
+
+export function setPreviewFaults(page: Page, faults: PreviewFaults) {
+  return page.evaluate((previewFaults) => Object.assign(window, { previewFaults }), faults);
+}
