@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { SCREEN_STATES } from './states';
 import { findClippedTexts, findSmallTargets } from './support/layoutChecks';

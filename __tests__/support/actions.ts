@@ -1,12 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 
 import { flushUpdates } from './renderApp';
 
 type Name = string | RegExp;
 
-/** Presses the last match: a dialog's button rather than one of the same name behind it. */
+/** While a modal is open, only its controls can be pressed. */
 async function pressByRole(role: string, name: Name) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+  const [modal] = screen.UNSAFE_queryAllByType(Modal);
+  fireEvent.press((modal ? within(modal) : screen).getByRole(role, { name }));
   await flushUpdates();
 }
 

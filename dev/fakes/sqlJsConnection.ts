@@ -27,8 +27,9 @@ export function createSqlJsConnection(database: SqlJsDatabase): SqlConnection {
       }
     },
     async closeAsync() {
-      // `export` closes and reopens the file, which rolls back an open transaction as a close does.
-      database.export();
+      // The in-memory data must outlive the connection, so only the rollback of a close happens.
+      // The savepoint makes ROLLBACK valid when no transaction is open.
+      database.exec('SAVEPOINT closing; ROLLBACK');
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendarDate';
+import { addDays, type CalendarDate } from './calendarDate';
 import type { ClockTime } from './clockTime';
 
 export interface LocalDateTime {
@@ -35,4 +35,25 @@ export function toLocalDateTime(instant: Date, timeZone: string): LocalDateTime 
     parts.map((part) => [part.type, part.value]),
   );
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+function toWallClockMs({ date, time }: LocalDateTime): number {
+  return Date.parse(`${date}T${time}:00Z`);
+}
+
+/**
+ * Returns the instant at which clocks in `timeZone` show `localDateTime`. Around a clock change, a
+ * repeated time resolves to its first occurrence, and a skipped time moves forward by the change.
+ */
+export function toInstant({ date, time }: LocalDateTime, timeZone: string): Date {
+  const wallClockMs = toWallClockMs({ date, time });
+  const getOffsetMs = (instantMs: number): number =>
+    toWallClockMs(toLocalDateTime(new Date(instantMs), timeZone)) - instantMs;
+
+  const earlierOffsetMs = getOffsetMs(toWallClockMs({ date: addDays(date, -1), time }));
+  const laterOffsetMs = getOffsetMs(toWallClockMs({ date: addDays(date, 1), time }));
+  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    (offsetMs) => getOffsetMs(wallClockMs - offsetMs) === offsetMs,
+  );
+  return new Date(wallClockMs - (validOffsetMs ?? earlierOffsetMs));
 }
