@@ -3,8 +3,8 @@ import type { Database as SqlJsDatabase } from 'sql.js';
 import { interceptStatements } from '@/dev/fakes/interceptStatements';
 import { createSqlJsConnection, openSqlJsDatabase } from '@/dev/fakes/sqlJsConnection';
 import { seedDatabase, type DatabaseSeed } from '@/dev/sample-data/seedDatabase';
+import { readAllData } from '@/lib/database/allData';
 import { readAllCheckIns } from '@/lib/database/checkIns';
-import { readAllChronotypeResults } from '@/lib/database/chronotypeResults';
 import type { SqlConnection } from '@/lib/database/connection';
 import { createDatabase } from '@/lib/database/database';
 import { readSettings } from '@/lib/database/settings';
@@ -62,11 +62,7 @@ export class TestDatabase {
     return readSettings(this.connection);
   }
 
-  async readContents() {
-    return {
-      checkIns: await this.readCheckIns(),
-      chronotypeResults: await readAllChronotypeResults(this.connection),
-      settings: await this.readSettings(),
-    };
+  readContents() {
+    return readAllData(this.connection);
   }
 }

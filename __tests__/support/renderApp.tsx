@@ -3,7 +3,9 @@ import type { PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
 import { FakeClock } from '@/dev/fakes/FakeClock';
+import { FakeFileService } from '@/dev/fakes/FakeFileService';
 import { FakePicker } from '@/dev/fakes/FakePicker';
+import { FakeReminderScheduler } from '@/dev/fakes/FakeReminderScheduler';
 import { createSampleId } from '@/dev/sample-data/generateCheckIns';
 import type { DatabaseSeed } from '@/dev/sample-data/seedDatabase';
 import type { CalendarPreferences, Services } from '@/lib/services/services';
@@ -23,6 +25,8 @@ export interface AppOptions extends DatabaseSeed {
   preferences?: Partial<CalendarPreferences>;
   /** Replaces the seed. */
   database?: TestDatabase;
+  reminderScheduler?: FakeReminderScheduler;
+  fileService?: FakeFileService;
   services?: Partial<Services>;
 }
 
@@ -46,10 +50,15 @@ export async function renderApp(options: AppOptions = {}) {
     firstWeekdayIndex: 1,
     ...options.preferences,
   });
+  const reminderScheduler = options.reminderScheduler ?? new FakeReminderScheduler();
+  const fileService = options.fileService ?? new FakeFileService();
   const services: Services = {
     openConnection: database.openConnection,
     clock,
     generateId: () => createSampleId(1_000_000 + idCount++),
+    reminderScheduler,
+    fileService,
+    openSystemSettings: jest.fn(async () => {}),
     Picker: FakePicker,
     playHaptic: jest.fn(),
     applyNativeAppearance: jest.fn(),
@@ -85,10 +94,21 @@ export async function renderApp(options: AppOptions = {}) {
     screen.unmount();
     return renderApp({
       database,
+      reminderScheduler,
+      fileService,
       now: clock.instant.toISOString(),
       preferences: clock.preferences,
     });
   }
 
-  return { database, clock, services, resumeApp, advanceMinutes, relaunchApp };
+  return {
+    database,
+    clock,
+    reminderScheduler,
+    fileService,
+    services,
+    resumeApp,
+    advanceMinutes,
+    relaunchApp,
+  };
 }

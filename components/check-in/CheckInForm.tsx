@@ -34,7 +34,7 @@ export function CheckInForm({ initialSource, initialMode }: CheckInFormProps): R
     initialSource,
     initialMode,
   );
-  const { saveCheckIn, isSaved } = useCheckInSave(source.date);
+  const { submit: saveCheckIn, isSaved } = useCheckInSave(source.date);
   const scrollContentRef = useRef<ScrollContentHandle>(null);
   const [fieldViews] = useState(() => new Map<AnswerField, View | null>());
   const context = useMemo(() => ({ form, source, fieldViews }), [form, source, fieldViews]);

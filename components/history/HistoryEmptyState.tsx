@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppLogo } from '@/components/ui/AppLogo';
@@ -16,6 +17,11 @@ export function HistoryEmptyState(): ReactElement {
       message="Your days will line up here. The first one takes about two minutes."
     >
       <Button label="Start a check-in" onPress={() => openCheckInForm(today)} />
+      <Button
+        variant="text"
+        label="Restore from an export"
+        onPress={() => router.navigate('/restore')}
+      />
     </EmptyState>
   );
 }

@@ -7,14 +7,14 @@ import { use, useEffect, type ReactElement } from 'react';
 import { FONT_ASSETS } from '@/lib/constants/typography';
 import { useColors } from '@/lib/hooks/useColors';
 import { ReduceMotionContext } from '@/lib/hooks/useMotion';
-import { useSettings } from '@/lib/hooks/useSettings';
+import { useSettingsQuery } from '@/lib/hooks/useSettings';
 
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
 export function RootNavigator(): ReactElement | null {
   const colors = useColors();
   const isMotionReduced = use(ReduceMotionContext);
-  const { data: settings, error, isFetched, refetch } = useSettings();
+  const { data: settings, error, isFetched, refetch } = useSettingsQuery();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const isReady = isFetched && (areFontsLoaded || fontError !== null);
 
@@ -25,7 +25,7 @@ export function RootNavigator(): ReactElement | null {
   if (!isReady) return null;
   if (!settings) return <DatabaseErrorScreen error={error} onRetry={refetch} />;
 
-  const taskOptions = { animation: isMotionReduced ? 'none' : 'fade_from_bottom' } as const;
+  const fadeOptions = { animation: isMotionReduced ? 'none' : 'fade' } as const;
   return (
     <Stack
       screenOptions={{
@@ -34,9 +34,10 @@ export function RootNavigator(): ReactElement | null {
         contentStyle: { backgroundColor: colors.screenBackground },
       }}
     >
-      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="(tabs)" options={fadeOptions} />
+      <Stack.Screen name="onboarding" options={fadeOptions} />
       {/* A full-screen swipe-back would compete with the sliders. */}
-      <Stack.Screen name="check-in" options={{ ...taskOptions, fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="check-in" options={{ fullScreenGestureEnabled: false }} />
     </Stack>
   );
 }

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { use, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
 import { AppearanceContext, useColors, useResolvedColorScheme } from '@/lib/hooks/useColors';
-import { useSettings } from '@/lib/hooks/useSettings';
+import { useSettingsQuery } from '@/lib/hooks/useSettings';
 import { useServices } from '@/lib/services/ServicesContext';
 
 function SystemSurfaces(): ReactElement {
@@ -19,7 +19,7 @@ function SystemSurfaces(): ReactElement {
 }
 
 export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
-  const { data: settings } = useSettings();
+  const { data: settings } = useSettingsQuery();
   return (
     <AppearanceContext value={settings?.appearance ?? 'system'}>
       <SystemSurfaces />

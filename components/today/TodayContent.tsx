@@ -14,12 +14,15 @@ import { openCheckInForm } from '@/lib/utils/navigation';
 
 import { CelebrationModal } from './CelebrationModal';
 import { CheckedInCard } from './CheckedInCard';
+import { ChronotypeCard } from './ChronotypeCard';
+import { ExportSuggestion } from './ExportSuggestion';
 import { ModeCard } from './ModeCard';
+import { QuizInvitation } from './QuizInvitation';
 import { RecentDays } from './RecentDays';
 import { StreakDial } from './StreakDial';
 
 export function TodayContent({ summary }: { summary: TodaySummary }): ReactElement {
-  const { today, checkIn, recentDates, currentStreak } = summary;
+  const { today, checkIn, recentDates, currentStreak, chronotype, isExportSuggested } = summary;
   const celebration = useCelebration(summary.isCelebrationDue);
 
   return (
@@ -38,6 +41,8 @@ export function TodayContent({ summary }: { summary: TodaySummary }): ReactEleme
             <ModeCard today={today} />
           </>
         )}
+        {chronotype ? <ChronotypeCard chronotype={chronotype} /> : <QuizInvitation />}
+        {isExportSuggested && <ExportSuggestion />}
         <View style={styles.storageNote}>
           <Icon name="lock-closed-outline" size={14} />
           <Typography variant="caption" color="secondaryText">

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/constants/layout';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 import { ScrollContent } from './ScrollContent';
 import { Typography } from './Typography';
@@ -10,6 +11,8 @@ interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;
   title: string;
   message: string;
+  /** Has the screen reader speak the text, for an error or the result of an action. */
+  isAnnounced?: boolean;
 }
 
 /** Fills a screen that has no content. `children` are the buttons that say what to do next. */
@@ -17,8 +20,11 @@ export function EmptyState({
   illustration,
   title,
   message,
+  isAnnounced = false,
   children,
 }: EmptyStateProps): ReactElement {
+  useAnnouncement(isAnnounced ? `${title}. ${message}` : null);
+
   return (
     <ScrollContent style={styles.content}>
       {illustration}

@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -16,13 +15,12 @@ export function ErrorState({
   message = 'Nothing has been changed or deleted.',
   onRetry,
 }: ErrorStateProps): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-
   return (
     <EmptyState
       illustration={<IconBadge icon="partly-sunny-outline" tone="energy" size="large" />}
       title={title}
       message={message}
+      isAnnounced
     >
       <Button label="Try again" onPress={onRetry} />
     </EmptyState>

@@ -4,6 +4,8 @@ export interface PreviewFaults {
   failingStatements?: string;
   /** Statements that match this regular expression never settle. */
   pendingStatements?: string;
+  /** Read at launch. */
+  isPermissionDenied?: boolean;
 }
 
 declare global {

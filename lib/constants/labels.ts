@@ -16,3 +16,5 @@ export const RATING_LABELS = {
 } as const;
 
 export const SAVE_ERROR_MESSAGE = 'Could not save, try again';
+
+export const NOTIFICATIONS_OFF_MESSAGE = 'Notifications are off in system settings';

@@ -95,6 +95,19 @@ export function readCheckInCount(connection: SqlConnection): Promise<number> {
   return readScalar<number>(connection, 'SELECT count(*) FROM check_ins');
 }
 
+/** Counts the check-ins created after `timestamp`, or all for null, stopping at `limit`. */
+export function readCountCreatedAfter(
+  connection: SqlConnection,
+  timestamp: string | null,
+  limit: number,
+): Promise<number> {
+  return readScalar<number>(
+    connection,
+    'SELECT count(*) FROM (SELECT 1 FROM check_ins WHERE createdAt > ? LIMIT ?)',
+    [timestamp ?? '', limit],
+  );
+}
+
 /** Inserts `checkIn`, or edits the check-in of its date and keeps that `id` and `createdAt`. */
 export function upsertCheckIn(connection: SqlConnection, checkIn: CheckIn): Promise<void> {
   return insertOrUpdateCheckIns(connection, [checkIn], EDITABLE_FIELDS);

@@ -6,7 +6,7 @@ import { createIntegerSchema, idSchema, timestampSchema } from './valueSchemas';
 export const CHRONOTYPES = ['lion', 'bear', 'wolf', 'dolphin'] as const;
 export type Chronotype = (typeof CHRONOTYPES)[number];
 
-const QUIZ_QUESTION_COUNT = 5;
+export const QUIZ_QUESTION_COUNT = 5;
 
 export const chronotypeResultSchema = v.object({
   id: idSchema,

@@ -1,6 +1,7 @@
 import type { Chronotype } from './chronotypeResult';
-import { toClockTime, toMinutes, type ClockTime } from './clockTime';
+import { MINUTES_PER_DAY, toClockTime, toMinutes, type ClockTime } from './clockTime';
 
+const WAKE_PERIOD_MINUTES = 60;
 const WIND_DOWN_MINUTES = 60;
 const REMINDER_LEAD_MINUTES = 60;
 
@@ -56,4 +57,26 @@ export function getChronotypeSchedule(chronotype: Chronotype): ChronotypeSchedul
     windDownTime: toClockTime(windDownMinutes),
     suggestedReminderTime: toClockTime(windDownMinutes - REMINDER_LEAD_MINUTES),
   };
+}
+
+export type SchedulePeriod = 'wake' | 'focus' | 'caffeineCutoff' | 'windDown' | 'bed';
+
+/**
+ * Waking lasts an hour, the caffeine cut-off holds until wind-down, and the focus window takes
+ * precedence over it. Returns null between periods.
+ */
+export function findCurrentPeriod(
+  schedule: ChronotypeSchedule,
+  time: ClockTime,
+): SchedulePeriod | null {
+  const getMinutesAwake = (clockTime: ClockTime): number =>
+    (toMinutes(clockTime) - toMinutes(schedule.wakeTime) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const hasReached = (clockTime: ClockTime): boolean =>
+    getMinutesAwake(time) >= getMinutesAwake(clockTime);
+
+  if (hasReached(schedule.bedTime)) return 'bed';
+  if (hasReached(schedule.windDownTime)) return 'windDown';
+  if (hasReached(schedule.focusStartTime) && !hasReached(schedule.focusEndTime)) return 'focus';
+  if (hasReached(schedule.caffeineCutoffTime)) return 'caffeineCutoff';
+  return getMinutesAwake(time) < WAKE_PERIOD_MINUTES ? 'wake' : null;
 }

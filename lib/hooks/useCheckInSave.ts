@@ -1,7 +1,5 @@
-import { useRef, useState } from 'react';
 import * as v from 'valibot';
 
-import { SAVE_ERROR_MESSAGE } from '@/lib/constants/labels';
 import { upsertCheckIn } from '@/lib/database/checkIns';
 import type { CalendarDate } from '@/lib/domain/calendarDate';
 import { checkInSchema, type CheckIn, type CheckInFormValues } from '@/lib/domain/checkIn';
@@ -11,23 +9,17 @@ import { formatDuration } from '@/lib/utils/numberFormat';
 
 import { useConfirmation } from './useConfirmation';
 import { useDatabaseWrite } from './useDatabaseWrite';
+import { useSubmission, type Submission } from './useSubmission';
 import { useTimeFormat } from './useTimeFormat';
 import { useToast } from './useToast';
 
-interface CheckInSave {
-  /** `values` must have passed `validateFormValues`. A call during another save is ignored. */
-  saveCheckIn: (values: CheckInFormValues) => Promise<void>;
-  isSaved: boolean;
-}
-
-export function useCheckInSave(date: CalendarDate): CheckInSave {
+/** The submitted values must have passed `validateFormValues`. */
+export function useCheckInSave(date: CalendarDate): Submission<CheckInFormValues> {
   const { clock, generateId, playHaptic } = useServices();
   const writeDatabase = useDatabaseWrite();
   const requestConfirmation = useConfirmation();
   const displayToast = useToast();
   const timeFormat = useTimeFormat();
-  const isSavingRef = useRef(false);
-  const [isSaved, setIsSaved] = useState(false);
 
   async function confirmSleepLength(checkIn: CheckIn): Promise<boolean> {
     const sleepMinutes = computeSleepMinutes(checkIn);
@@ -40,29 +32,19 @@ export function useCheckInSave(date: CalendarDate): CheckInSave {
     });
   }
 
-  async function saveCheckIn(values: CheckInFormValues): Promise<void> {
-    if (isSavingRef.current || isSaved) return;
-    isSavingRef.current = true;
-    try {
-      const timestamp = clock.getInstant().toISOString();
-      const checkIn = v.parse(checkInSchema, {
-        ...values,
-        id: generateId(),
-        date,
-        createdAt: timestamp,
-        updatedAt: timestamp,
-      });
-      if (!(await confirmSleepLength(checkIn))) return;
-      await writeDatabase((connection) => upsertCheckIn(connection, checkIn));
-      setIsSaved(true);
-      playHaptic();
-      displayToast('Check-in saved');
-    } catch {
-      displayToast(SAVE_ERROR_MESSAGE);
-    } finally {
-      isSavingRef.current = false;
-    }
-  }
-
-  return { saveCheckIn, isSaved };
+  return useSubmission(async (values) => {
+    const timestamp = clock.getInstant().toISOString();
+    const checkIn = v.parse(checkInSchema, {
+      ...values,
+      id: generateId(),
+      date,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    });
+    if (!(await confirmSleepLength(checkIn))) return false;
+    await writeDatabase((connection) => upsertCheckIn(connection, checkIn));
+    playHaptic();
+    displayToast('Check-in saved');
+    return true;
+  });
 }

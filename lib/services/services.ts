@@ -4,6 +4,7 @@ import type { SqlConnection } from '@/lib/database/connection';
 import type { CalendarDate } from '@/lib/domain/calendarDate';
 import type { ClockTime } from '@/lib/domain/clockTime';
 import type { AppearanceSetting } from '@/lib/domain/settings';
+import type { ReminderScheduler } from '@/lib/notifications/reminderScheduler';
 
 export interface CalendarPreferences {
   /** An IANA time zone name. */
@@ -35,11 +36,38 @@ export interface PickerProps {
   onClose: (value: string | null) => void;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+/** Android reports `unknown`, because it cannot tell a cancel from a success. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
+
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+  /** Deletes the temporary copy, if the system made one. */
+  release(): Promise<void>;
+}
+
+export interface FileService {
+  /** Writes `file` to the cache and opens the share sheet. May never settle on iOS. */
+  shareFile(file: SharedFile): Promise<ShareOutcome>;
+  deleteSharedFiles(): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickJsonFile(): Promise<PickedFile | null>;
+}
+
 /** Everything that a test or a browser has to replace. An entry point supplies it. */
 export interface Services {
   openConnection(): Promise<SqlConnection>;
   clock: Clock;
   generateId(): string;
+  reminderScheduler: ReminderScheduler;
+  fileService: FileService;
+  openSystemSettings(): Promise<void>;
   Picker: ComponentType<PickerProps>;
   /** Never throws: haptic feedback is optional. */
   playHaptic(): void;

@@ -1,5 +1,7 @@
 import { MINUTES_PER_HOUR } from '@/lib/domain/clockTime';
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 function roundToTenthsOfHour(minutes: number): number {
   return Math.round((minutes * 10) / MINUTES_PER_HOUR) / 10;
 }
@@ -27,7 +29,12 @@ export function formatAverageRating(rating: number): string {
   return (Math.round(rating * 10) / 10).toFixed(1);
 }
 
+/** Returns "3,650". */
+export function formatInteger(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
 /** Returns "1 day" or "3,650 days". The plural of `noun` must be regular. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${NUMBER_FORMAT.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -7,7 +7,7 @@ import { ToastContext } from '@/lib/hooks/useToast';
 const TOAST_DURATION_MS = 4000;
 
 /** Shows one toast at a time: a new one replaces the current one and restarts the timer. */
-export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+export function ToastHost({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<{ message: string } | null>(null);
 
   const displayToast = useCallback((message: string) => {

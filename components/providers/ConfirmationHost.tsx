@@ -9,7 +9,7 @@ interface PendingConfirmation {
 }
 
 /** Shows one dialog at a time. A request during another one, such as a double tap, is declined. */
-export function ConfirmationProvider({ children }: PropsWithChildren): ReactElement {
+export function ConfirmationHost({ children }: PropsWithChildren): ReactElement {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
   const isOpenRef = useRef(false);
 

@@ -12,7 +12,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-export function DatabaseProvider({ children }: PropsWithChildren): ReactElement {
+export function StorageProvider({ children }: PropsWithChildren): ReactElement {
   const { openConnection } = useServices();
   const [database] = useState(() => createDatabase(openConnection));
   const [queryClient] = useState(createQueryClient);

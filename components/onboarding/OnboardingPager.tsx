@@ -1,0 +1,88 @@
+import { use, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppLogo } from '@/components/ui/AppLogo';
+import { Button } from '@/components/ui/Button';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Typography } from '@/components/ui/Typography';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/constants/layout';
+import { ReduceMotionContext } from '@/lib/hooks/useMotion';
+
+import { PageIndicator } from './PageIndicator';
+import { ONBOARDING_PANELS } from './onboardingPanels';
+
+interface OnboardingPagerProps {
+  onTakeQuiz: () => void;
+  onSkip: () => void;
+}
+
+export function OnboardingPager({ onTakeQuiz, onSkip }: OnboardingPagerProps): ReactElement {
+  const isMotionReduced = use(ReduceMotionContext);
+  const panelWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const pagerRef = useRef<ScrollView>(null);
+  const [panelIndex, setPanelIndex] = useState(0);
+
+  function showNextPanel(): void {
+    pagerRef.current?.scrollTo({ x: (panelIndex + 1) * panelWidth, animated: !isMotionReduced });
+  }
+
+  return (
+    <>
+      <View style={styles.brand}>
+        <AppLogo size={28} borderRadius={SPACING.sm} />
+        <Typography variant="heading" isCompact>
+          Daycrest
+        </Typography>
+      </View>
+      <ScrollView
+        ref={pagerRef}
+        testID="onboarding pager"
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setPanelIndex(Math.round(nativeEvent.contentOffset.x / panelWidth))
+        }
+      >
+        {ONBOARDING_PANELS.map(({ title, message, Illustration }) => (
+          <View key={title} style={{ width: panelWidth, height: '100%' }}>
+            <ScrollContent style={styles.panel}>
+              <Illustration />
+              <Typography variant="title" role="heading" align="center" style={styles.title}>
+                {title}
+              </Typography>
+              <Typography color="secondaryText" align="center">
+                {message}
+              </Typography>
+            </ScrollContent>
+          </View>
+        ))}
+      </ScrollView>
+      <View style={styles.footer}>
+        <PageIndicator pageIndex={panelIndex} pageCount={ONBOARDING_PANELS.length} />
+        {panelIndex < ONBOARDING_PANELS.length - 1 ? (
+          <Button label="Next" onPress={showNextPanel} />
+        ) : (
+          <>
+            <Button label="Take chronotype quiz" onPress={onTakeQuiz} />
+            <Button variant="secondary" label="Skip" onPress={onSkip} />
+          </>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  panel: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  title: { marginTop: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+});

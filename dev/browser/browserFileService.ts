@@ -1,0 +1,28 @@
+import type { FileService } from '@/lib/services/services';
+
+/** Shares by downloading, and picks with a file input. */
+export const browserFileService: FileService = {
+  async shareFile({ name, mimeType, content }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+    return 'shared';
+  },
+
+  async deleteSharedFiles() {},
+
+  async pickJsonFile() {
+    const input = document.createElement('input');
+    input.type = 'file';
+    await new Promise((resolve) => {
+      input.onchange = resolve;
+      input.oncancel = resolve;
+      input.click();
+    });
+    const file = input.files?.[0];
+    if (!file) return null;
+    return { sizeBytes: file.size, readText: () => file.text(), release: async () => {} };
+  },
+};
