@@ -1,5 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
-import { Modal } from 'react-native';
+import { Dimensions, Modal } from 'react-native';
+
+import { MAX_CONTENT_WIDTH } from '@/lib/constants/layout';
 
 import { flushUpdates } from './renderApp';
 
@@ -63,4 +65,28 @@ export async function layOutViews(width = 324) {
     });
   }
   await flushUpdates();
+}
+
+export async function answerQuiz(answers: number[]) {
+  for (const answer of answers) {
+    fireEvent.press(screen.getAllByRole('radio')[answer]);
+    await pressButton('Next');
+  }
+}
+
+export async function swipeToOnboardingPanel(panelIndex: number) {
+  const x = panelIndex * Math.min(Dimensions.get('window').width, MAX_CONTENT_WIDTH);
+  fireEvent.scroll(screen.getByTestId('onboarding pager'), {
+    nativeEvent: { contentOffset: { x } },
+  });
+  await flushUpdates();
+}
+
+export const pressReminderSwitch = () => pressByRole('switch', 'Daily reminder');
+
+/** Starts on Settings. */
+export async function confirmDeleteAll() {
+  await pressButton('Delete all data');
+  await typeText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete');
 }

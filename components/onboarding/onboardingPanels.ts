@@ -25,7 +25,7 @@ export const ONBOARDING_PANELS: OnboardingPanel[] = [
   {
     title: 'It stays on your phone',
     message:
-      'Your check-ins leave this phone only when you export them, so an export is your only backup.',
+      'Your check-ins leave this phone only when you export them. An export is your only backup, and the way to a new phone.',
     Illustration: PrivacySummary,
   },
 ];

@@ -27,6 +27,14 @@ const FILE_PROBLEM_TEXTS: Record<Exclude<RestoreProblem, RecordProblem>['kind'],
     title: 'Not a Daycrest export',
     message: 'This JSON file seems to come from another app.',
   },
+  fileUnreadable: {
+    title: 'Could not read this file',
+    message: 'Check that it’s downloaded to this phone, then try again.',
+  },
+  databaseUnreadable: {
+    title: 'Could not check this phone’s data',
+    message: 'Choose the file again to retry.',
+  },
   newerVersion: {
     title: 'Made by a newer Daycrest',
     message: 'Update the app, then restore this file again.',
@@ -40,22 +48,16 @@ function describeRecord({ recordType, index, date }: RecordProblem): string {
 }
 
 /** Dates and fields are written as in the file, so that the user can search for them there. */
-export function describeProblem(problem: RestoreProblem | null): ProblemText {
-  if (problem === null) {
-    return {
-      title: 'Could not read this file',
-      message: 'Check that it’s downloaded to this phone, then try again.',
-    };
-  }
+export function describeProblem(problem: RestoreProblem): ProblemText {
   switch (problem.kind) {
     case 'invalidRecord':
       return {
-        title: 'This export has an invalid entry',
+        title: 'An entry is invalid',
         message: `${describeRecord(problem)} ${problem.field ? `has a missing or invalid “${problem.field}”` : 'has no fields'}.`,
       };
     case 'duplicateRecord':
       return {
-        title: 'This export has a duplicate',
+        title: 'An entry appears twice',
         message: `${describeRecord(problem)} has the same “${problem.field}” as another one.`,
       };
     default:

@@ -16,6 +16,7 @@ export const TODAY_STATES: ScreenState[] = [
     time: '13:00',
     expectedText: 'Checked in',
   },
+  { name: 'today-export-suggestion', url: '/?scenario=quick-only', expectedText: 'Export a copy' },
   { name: 'today-celebration', url: '/?scenario=celebration', expectedText: 'Three full weeks' },
   {
     name: 'today-loading',

@@ -38,3 +38,30 @@ export async function fillQuickFields(page: Page, bedTime = '23:30', wakeTime = 
 export function setPreviewFaults(page: Page, faults: PreviewFaults) {
   return page.evaluate((previewFaults) => Object.assign(window, { previewFaults }), faults);
 }
+
+export async function advanceOnboarding(page: Page, pageNumber: number) {
+  for (let nextNumber = 2; nextNumber <= pageNumber; nextNumber++) {
+    await pressButton(page, 'Next');
+    await expect(page.getByLabel(`Page ${nextNumber} of 3`)).toBeVisible();
+  }
+}
+
+export async function answerQuiz(page: Page, answers: number[]) {
+  for (const [index, answer] of answers.entries()) {
+    await expect(page.getByText(`${index + 1} of 5`)).toBeVisible();
+    await page.getByRole('radio').nth(answer).click();
+    await pressButton(page, 'Next');
+  }
+}
+
+export async function chooseFile(page: Page, text: string) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a file'),
+  ]);
+  await chooser.setFiles({
+    name: 'checkins.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}

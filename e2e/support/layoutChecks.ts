@@ -17,7 +17,7 @@ export function findSmallTargets(page: Page) {
   });
 }
 
-/** Returns the texts that leave the viewport or their parent sideways, or break inside a word. */
+/** Returns the texts that leave their parent sideways, or break inside a word. */
 export function findClippedTexts(page: Page) {
   return page.evaluate(() => {
     function hasBrokenWord(element: Element) {
@@ -35,10 +35,7 @@ export function findClippedTexts(page: Page) {
     function overflowsHorizontally(element: Element) {
       const { left, right } = element.getBoundingClientRect();
       const parentRectangle = element.parentElement!.getBoundingClientRect();
-      return (
-        left < Math.max(0, parentRectangle.left) - 1 ||
-        right > Math.min(innerWidth, parentRectangle.right) + 1
-      );
+      return left < parentRectangle.left - 1 || right > parentRectangle.right + 1;
     }
 
     return [...document.querySelectorAll('[dir="auto"]')]

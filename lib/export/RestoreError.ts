@@ -12,7 +12,17 @@ export interface RecordProblem {
 }
 
 export type RestoreProblem =
-  | { kind: 'tooLarge' | 'empty' | 'notJson' | 'malformedJson' | 'notAnExport' | 'newerVersion' }
+  | {
+      kind:
+        | 'tooLarge'
+        | 'empty'
+        | 'notJson'
+        | 'malformedJson'
+        | 'notAnExport'
+        | 'newerVersion'
+        | 'fileUnreadable'
+        | 'databaseUnreadable';
+    }
   | RecordProblem;
 
 /** The picked file cannot be restored, and nothing has been written. */

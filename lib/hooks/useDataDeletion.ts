@@ -15,7 +15,7 @@ export function useDataDeletion(): () => Promise<void> {
     try {
       await writeDatabase(deleteAllData);
     } catch {
-      return displayToast('Could not delete, try again. Nothing was changed.');
+      return displayToast('Could not delete, try again');
     }
     try {
       await fileService.deleteSharedFiles();

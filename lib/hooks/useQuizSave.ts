@@ -27,7 +27,7 @@ export function useQuizSave(): Submission<number[]> {
     if (reminder.isOn && reminderTime === suggestedTime) return;
     const isAccepted = await requestConfirmation({
       title: `Remind you at ${format(suggestedTime)}?`,
-      message: 'That’s an hour before you wind down, a good moment to look back on your day.',
+      message: 'That’s an hour before you wind down: a good time to check in.',
       confirmLabel: `Use ${format(suggestedTime)}`,
       cancelLabel: reminder.isOn ? `Keep ${format(reminderTime)}` : 'Not now',
     });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { readExportFile } from '@/lib/export/parseExport';
+import { readExportFile, type ParsedExport } from '@/lib/export/parseExport';
 import { applyRestorePlan, hasChanges, planRestore, type RestorePlan } from '@/lib/export/restore';
 import { RestoreError, type RestoreProblem } from '@/lib/export/RestoreError';
 import { useServices } from '@/lib/services/ServicesContext';
@@ -11,8 +11,7 @@ import { useToast } from './useToast';
 
 export type RestoreState =
   | { step: 'start' | 'reading' | 'upToDate' }
-  /** `problem` is null when the file or the database could not be read. */
-  | { step: 'rejected'; problem: RestoreProblem | null }
+  | { step: 'rejected'; problem: RestoreProblem }
   | { step: 'preview' | 'done'; plan: RestorePlan }
   | { step: 'writing'; plan: RestorePlan; writtenCount: number };
 
@@ -29,16 +28,31 @@ export function useRestore(): Restore {
   const displayToast = useToast();
   const [state, setState] = useState<RestoreState>({ step: 'start' });
 
+  function rejectFile(
+    error: unknown,
+    unexpectedErrorKind: 'fileUnreadable' | 'databaseUnreadable',
+  ): void {
+    const problem = error instanceof RestoreError ? error.problem : { kind: unexpectedErrorKind };
+    setState({ step: 'rejected', problem });
+  }
+
+  async function previewExport(parsedExport: ParsedExport): Promise<void> {
+    try {
+      const plan = await database.read((connection) => planRestore(connection, parsedExport));
+      setState(hasChanges(plan) ? { step: 'preview', plan } : { step: 'upToDate' });
+    } catch (error) {
+      rejectFile(error, 'databaseUnreadable');
+    }
+  }
+
   async function chooseFile(): Promise<void> {
     try {
       const pickedFile = await fileService.pickJsonFile();
       if (!pickedFile) return;
       setState({ step: 'reading' });
-      const parsedExport = await readExportFile(pickedFile);
-      const plan = await database.read((connection) => planRestore(connection, parsedExport));
-      setState(hasChanges(plan) ? { step: 'preview', plan } : { step: 'upToDate' });
+      await previewExport(await readExportFile(pickedFile));
     } catch (error) {
-      setState({ step: 'rejected', problem: error instanceof RestoreError ? error.problem : null });
+      rejectFile(error, 'fileUnreadable');
     }
   }
 
@@ -51,7 +65,7 @@ export function useRestore(): Restore {
       setState({ step: 'done', plan });
     } catch {
       setState({ step: 'preview', plan });
-      displayToast('Could not restore, try again. Nothing was changed.');
+      displayToast('Nothing was restored, try again');
     }
   }
 
