@@ -5,6 +5,8 @@ import { filterSelectableDates, findLatestMissedDate } from '@/lib/domain/checkI
 import { computeStreaks } from '@/lib/domain/streak';
 
 export interface HistorySummary {
+  /** Every date that has a check-in, ascending. */
+  loggedDates: CalendarDate[];
   entryCount: number;
   longestStreak: number;
   latestMissedDate: CalendarDate | null;
@@ -16,6 +18,7 @@ export async function readHistorySummary(
 ): Promise<HistorySummary> {
   const dates = await readCheckInDates(connection);
   return {
+    loggedDates: dates,
     entryCount: dates.length,
     longestStreak: computeStreaks(dates, today).longestStreak,
     latestMissedDate: findLatestMissedDate(filterSelectableDates(dates, today), today),

@@ -34,11 +34,12 @@ export function formatWeekday(date: CalendarDate, length?: number): string {
   return (WEEKDAY_NAMES[getWeekdayIndex(date)] ?? '').slice(0, length);
 }
 
-function formatMonth(date: CalendarDate, length?: number): string {
+/** Returns "January", or its first `length` letters. */
+export function formatMonth(date: CalendarDate, length?: number): string {
   return (MONTH_NAMES[new Date(date).getUTCMonth()] ?? '').slice(0, length);
 }
 
-function formatYear(date: CalendarDate): string {
+export function formatYear(date: CalendarDate): string {
   return date.slice(0, 4);
 }
 

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { StatisticRow } from '@/components/ui/StatisticRow';
+import { SPACING } from '@/lib/constants/layout';
+import type { CheckIn } from '@/lib/domain/checkIn';
+import { computeMetricAverage, type Metric } from '@/lib/domain/metrics';
+import type { Statistic } from '@/lib/utils/checkInStatistics';
+
+import {
+  formatMetricAverage,
+  formatSpokenMetricValue,
+  METRIC_LABELS,
+} from '../trends/metricFormat';
+
+function createAverageStatistic(checkIns: CheckIn[], metric: Metric): Statistic {
+  const label = `Average ${METRIC_LABELS[metric].toLowerCase()}`;
+  const average = computeMetricAverage(checkIns, metric);
+  if (average === null) return { label, value: '–', spokenValue: 'none' };
+  return {
+    label,
+    value: formatMetricAverage(metric, average),
+    spokenValue: formatSpokenMetricValue(metric, average),
+  };
+}
+
+interface MonthStatisticsProps {
+  checkIns: CheckIn[];
+  metric: Metric;
+}
+
+export function MonthStatistics({ checkIns, metric }: MonthStatisticsProps): ReactElement {
+  const countText = String(checkIns.length);
+  const countLabel = checkIns.length === 1 ? 'Check-in' : 'Check-ins';
+  return (
+    <Card style={styles.card}>
+      <StatisticRow
+        statistics={[
+          { label: countLabel, value: countText, spokenValue: countText },
+          createAverageStatistic(checkIns, 'sleep'),
+          createAverageStatistic(checkIns, metric),
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.xs },
+});
