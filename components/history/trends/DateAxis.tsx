@@ -5,7 +5,7 @@ import { SplitRow } from '@/components/ui/SplitRow';
 import { DAYS_PER_WEEK, listDatesEndingOn } from '@/lib/domain/calendarDate';
 import type { TrendPeriod } from '@/lib/domain/trendPeriod';
 import { useToday } from '@/lib/hooks/useClock';
-import { formatShortDate, formatWeekday } from '@/lib/utils/dateFormat';
+import { formatRelativeDate, formatShortDate, formatWeekday } from '@/lib/utils/dateFormat';
 
 import { AxisLabel } from './AxisLabel';
 import { PLOT_HORIZONTAL_INSET } from './trendGeometry';
@@ -18,7 +18,7 @@ export function DateAxis({ period }: { period: TrendPeriod }): ReactElement {
     return (
       <SplitRow>
         <AxisLabel text={formatShortDate(period.startDate, today)} />
-        <AxisLabel text={formatShortDate(period.endDate, today)} />
+        <AxisLabel text={formatRelativeDate(period.endDate, today)} />
       </SplitRow>
     );
   }
