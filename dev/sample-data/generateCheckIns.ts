@@ -1,11 +1,7 @@
-import {
-  getWeekdayIndex,
-  listDatesEndingOn,
-  toDayNumber,
-  type CalendarDate,
-} from '@/lib/domain/calendarDate';
+import { listDatesEndingOn, toDayNumber, type CalendarDate } from '@/lib/domain/calendarDate';
 import { includesMode, type CheckIn, type CheckInMode } from '@/lib/domain/checkIn';
 import { MINUTES_PER_HOUR, toClockTime, type ClockTime } from '@/lib/domain/clockTime';
+import { isWeekend } from '@/lib/domain/insights/weekend';
 
 import { createRandomSource, type RandomSource } from './random';
 
@@ -26,7 +22,8 @@ export function createSampleId(serialNumber: number): string {
   return `00000000-0000-4000-8000-${String(serialNumber).padStart(12, '0')}`;
 }
 
-function toRating(value: number): number {
+/** Rounds `value` and clamps it to 1–5. */
+export function toRating(value: number): number {
   return Math.min(5, Math.max(1, Math.round(value)));
 }
 
@@ -38,7 +35,7 @@ function pickItem<Item>(random: RandomSource, items: Item[]): Item {
   return items[Math.floor(random.nextUniform() * items.length)] as Item;
 }
 
-/** Late caffeine shortens the next night, morning light lifts energy and exercise lifts mood. */
+/** The effects are strong for late caffeine, moderate for morning light and slight for exercise. */
 function generateCheckIn(
   random: RandomSource,
   date: CalendarDate,
@@ -47,9 +44,8 @@ function generateCheckIn(
 ): CheckIn {
   const vary = (center: number, deviation: number): number =>
     center + deviation * random.nextNormal();
-  const isWeekend = [0, 6].includes(getWeekdayIndex(date));
   const followsLateCaffeine = (previousCheckIn?.lastCaffeineTime ?? '00:00') > '14:00';
-  const wakeHours = vary(isWeekend ? 7.4 : 6.9, 0.25);
+  const wakeHours = vary(isWeekend(date) ? 7.4 : 6.9, 0.25);
   const sleepHours = vary(followsLateCaffeine ? 6.8 : 7.6, 0.45);
   const morningLight = random.nextUniform() < 0.45;
   const exerciseMinutes = pickItem(random, [0, 0, 15, 30, 45, 60]);
@@ -68,14 +64,14 @@ function generateCheckIn(
     bedTime: toRoundedTime(wakeHours - sleepHours),
     wakeTime: toRoundedTime(wakeHours),
     meals: pickItem(random, [2, 3, 3, 3, 4]),
-    energyMorning: toRating(vary(baseline + (morningLight ? 0.9 : 0.2), 0.8)),
+    energyMorning: toRating(vary(baseline + (morningLight ? 0.75 : 0.3), 0.8)),
     energyAfternoon: toRating(vary(baseline + 0.2, 0.8)),
     energyEvening: toRating(vary(baseline - 0.2, 0.8)),
-    mood: toRating(vary(baseline + (exerciseMinutes >= 20 ? 1 : 0.1), 0.7)),
+    mood: toRating(vary(baseline + (exerciseMinutes >= 20 ? 0.7 : 0.5), 0.7)),
     focus: toRating(vary(baseline + 0.2, 0.8)),
     caffeineCount: isStandard ? caffeineCount : null,
     lastCaffeineTime:
-      isStandard && caffeineCount > 0 ? toRoundedTime(vary(9.5 + 2 * caffeineCount, 1.3)) : null,
+      isStandard && caffeineCount > 0 ? toRoundedTime(vary(10.2 + 2 * caffeineCount, 1.3)) : null,
     morningLight: isStandard ? morningLight : null,
     exerciseMinutes: isStandard ? exerciseMinutes : null,
     stress: isStandard ? toRating(vary(5.7 - baseline, 0.8)) : null,
