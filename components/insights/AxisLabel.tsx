@@ -1,0 +1,7 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Typography } from '@/components/ui/Typography';
+
+export function AxisLabel(props: ComponentProps<typeof Typography>): ReactElement {
+  return <Typography variant="caption" color="secondaryText" isCompact {...props} />;
+}

@@ -1,0 +1,32 @@
+import { RATING_RANGE } from '@/lib/domain/checkIn';
+import { MINUTES_PER_HOUR } from '@/lib/domain/clockTime';
+import {
+  formatAverageRating,
+  formatDuration,
+  formatHours,
+  formatSpokenHours,
+} from '@/lib/utils/numberFormat';
+
+/** How a kind of value is written and drawn. */
+export interface Measure {
+  format(value: number): string;
+  formatSpoken(value: number): string;
+  /** `difference` must be positive. */
+  formatDifference(difference: number): string;
+  /** The value of a full bar, unless the data exceeds it. */
+  axisMax: number;
+}
+
+export const RATING_MEASURE: Measure = {
+  format: formatAverageRating,
+  formatSpoken: (rating) => `${formatAverageRating(rating)} of ${RATING_RANGE.max}`,
+  formatDifference: (points) => `${formatAverageRating(points)}\u00A0points`,
+  axisMax: RATING_RANGE.max,
+};
+
+export const SLEEP_MEASURE: Measure = {
+  format: formatHours,
+  formatSpoken: formatSpokenHours,
+  formatDifference: (minutes) => formatDuration(Math.round(minutes)),
+  axisMax: 10 * MINUTES_PER_HOUR,
+};
