@@ -23,6 +23,12 @@ const VARIANTS = [
   { name: 'large-text-320', options: { viewport: SMALL_VIEWPORT, locale: 'en-US' }, fontScale: 2 },
 ];
 
+/** `onLayout` needs a real frame, which a screenshot forces, and then a timer of the paused clock. */
+async function waitForLayout(page: Page) {
+  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+  await page.clock.runFor(100);
+}
+
 /** Makes the viewport tall enough to show a scrolling screen whole. An overlay keeps the real size. */
 async function extendViewport(page: Page) {
   if ((await page.locator('[role="dialog"], [role="alert"]').count()) > 0) return;
@@ -50,8 +56,9 @@ for (const { name, options, fontScale } of VARIANTS) {
       test(state.name, async ({ page }) => {
         await openScreenState(page, state);
         await applyFontScale(page, fontScale);
-        await page.clock.runFor(100);
+        await waitForLayout(page);
         await extendViewport(page);
+        await waitForLayout(page);
         await page.screenshot({ path: `screenshots/${name}/${state.name}.png` });
       });
     }

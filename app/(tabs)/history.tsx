@@ -6,13 +6,13 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenContainer } from '@/components/ui/ScreenContainer';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useHistorySummary } from '@/lib/hooks/useHistorySummary';
-import { formatCount } from '@/lib/utils/numberFormat';
+import { formatCount, formatInteger } from '@/lib/utils/numberFormat';
 
 export default function HistoryRoute(): ReactElement {
   const summaryQuery = useHistorySummary();
-  const { entryCount, longestStreak } = summaryQuery.data ?? {};
+  const { entryCount, longestStreak = 0 } = summaryQuery.data ?? {};
   const subtitle = entryCount
-    ? `${formatCount(entryCount, 'check-in')} · longest streak ${longestStreak}`
+    ? `${formatCount(entryCount, 'check-in')} · longest streak ${formatInteger(longestStreak)}`
     : undefined;
 
   return (

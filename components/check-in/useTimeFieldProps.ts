@@ -13,7 +13,7 @@ const DEFAULT_PICKER_TIMES = {
 
 export type TimeFieldName = keyof typeof DEFAULT_PICKER_TIMES;
 
-export interface TimeFieldState {
+interface TimeFieldState {
   value: ClockTime | null;
   suggestedValue: ClockTime;
   isInvalid: boolean;

@@ -12,7 +12,7 @@ import { useElementWidth } from '@/lib/hooks/useElementWidth';
 import { formatWeekday } from '@/lib/utils/dateFormat';
 import { getLevelColors } from '@/lib/utils/levelColors';
 
-import { AxisLabel } from './AxisLabel';
+import { AxisLabel } from '@/components/ui/AxisLabel';
 import { DAYPART_LABELS } from './daypartLabels';
 
 const HEADER_HEIGHT = 22;

@@ -7,7 +7,7 @@ import type { ColorName } from '@/lib/constants/colors';
 import { SPACING } from '@/lib/constants/layout';
 import { useColors } from '@/lib/hooks/useColors';
 
-import { Chart } from './Chart';
+import { Chart } from '@/components/ui/Chart';
 import type { Measure } from './measures';
 
 const BAR_HEIGHT = 10;

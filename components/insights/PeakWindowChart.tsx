@@ -10,8 +10,8 @@ import { useColors } from '@/lib/hooks/useColors';
 import { useTimeFormat } from '@/lib/hooks/useTimeFormat';
 import { createLinearScale } from '@/lib/utils/linearScale';
 
-import { AxisLabel } from './AxisLabel';
-import { Chart } from './Chart';
+import { AxisLabel } from '@/components/ui/AxisLabel';
+import { Chart } from '@/components/ui/Chart';
 import { createTimeAxis } from './timeAxis';
 
 const CHART_HEIGHT = 52;

@@ -5,6 +5,7 @@ import {
   formatDuration,
   formatHours,
   formatSpokenHours,
+  formatSpokenRating,
 } from '@/lib/utils/numberFormat';
 
 /** How a kind of value is written and drawn. */
@@ -19,7 +20,7 @@ export interface Measure {
 
 export const RATING_MEASURE: Measure = {
   format: formatAverageRating,
-  formatSpoken: (rating) => `${formatAverageRating(rating)} of ${RATING_RANGE.max}`,
+  formatSpoken: formatSpokenRating,
   formatDifference: (points) => `${formatAverageRating(points)}\u00A0points`,
   axisMax: RATING_RANGE.max,
 };

@@ -1,27 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListCard } from '@/components/ui/ListCard';
-import { ListItem } from '@/components/ui/ListItem';
+import { PatternCard } from '@/components/insights/patterns/PatternCard';
+import type { Comparison } from '@/lib/domain/insights/comparison';
+import { DEFAULT_CAFFEINE_CUTOFF_TIME } from '@/lib/domain/insights/patterns';
 
-const STATEMENTS: { icon: IconName; title: string }[] = [
-  { icon: 'person-outline', title: 'No account' },
-  { icon: 'cloud-offline-outline', title: 'No cloud' },
-  { icon: 'eye-off-outline', title: 'No tracking or ads' },
-];
+const EXAMPLE_COMPARISON: Comparison = {
+  kind: 'consistent',
+  withHabit: { dayCount: 14, mean: 408 },
+  withoutHabit: { dayCount: 26, mean: 456 },
+};
 
 export function PatternExample(): ReactElement {
   return (
-    <ListCard>
-      {STATEMENTS.map(({ icon, title }) => (
-        <ListItem
-          key={title}
-          leading={<IconBadge icon={icon} />}
-          title={title}
-          trailing={<Icon name="checkmark" color="actionBackground" />}
-        />
-      ))}
-    </ListCard>
+    <PatternCard
+      isExample
+      patternId="caffeineSleep"
+      caffeineCutoffTime={DEFAULT_CAFFEINE_CUTOFF_TIME}
+      comparison={EXAMPLE_COMPARISON}
+    />
   );
 }

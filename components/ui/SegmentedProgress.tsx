@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { SPACING } from '@/lib/constants/layout';
 import { useColors } from '@/lib/hooks/useColors';
-import { useElementWidth } from '@/lib/hooks/useElementWidth';
+
+import { Chart } from './Chart';
 
 interface SegmentedProgressProps {
   label: string;
@@ -20,8 +21,20 @@ export function SegmentedProgress({
   height,
 }: SegmentedProgressProps): ReactElement {
   const colors = useColors();
-  const { width, onLayout } = useElementWidth();
-  const segmentStep = (width + SPACING.xs) / segmentCount;
+
+  function renderSegments(width: number): ReactElement[] {
+    const segmentStep = (width + SPACING.xs) / segmentCount;
+    return Array.from({ length: segmentCount }, (_, index) => (
+      <Rect
+        key={index}
+        x={index * segmentStep}
+        width={segmentStep - SPACING.xs}
+        height={height}
+        rx={height / 2}
+        fill={index < value ? colors.actionBackground : colors.divider}
+      />
+    ));
+  }
 
   return (
     <View
@@ -31,23 +44,8 @@ export function SegmentedProgress({
       aria-valuemin={0}
       aria-valuemax={segmentCount}
       aria-valuenow={value}
-      onLayout={onLayout}
-      style={{ height }}
     >
-      {width > 0 && (
-        <Svg width={width} height={height}>
-          {Array.from({ length: segmentCount }, (_, index) => (
-            <Rect
-              key={index}
-              x={index * segmentStep}
-              width={segmentStep - SPACING.xs}
-              height={height}
-              rx={height / 2}
-              fill={index < value ? colors.actionBackground : colors.divider}
-            />
-          ))}
-        </Svg>
-      )}
+      <Chart height={height}>{renderSegments}</Chart>
     </View>
   );
 }

@@ -16,11 +16,14 @@ export const browserFileService: FileService = {
   async pickJsonFile() {
     const input = document.createElement('input');
     input.type = 'file';
+    input.hidden = true;
+    document.body.append(input);
     await new Promise((resolve) => {
       input.onchange = resolve;
       input.oncancel = resolve;
       input.click();
     });
+    input.remove();
     const file = input.files?.[0];
     if (!file) return null;
     return { sizeBytes: file.size, readText: () => file.text(), release: async () => {} };

@@ -20,7 +20,6 @@ async function openScenarioDatabase(scenarioName: string): Promise<SqlConnection
     connection,
     createSeed(toLocalDateTime(browserClock.getInstant(), timeZone).date),
   );
-  performance.mark('scenario-seeded');
   return {
     execAsync: (sql) => connection.execAsync(sql),
     runAsync: (sql, parameters) => connection.runAsync(sql, parameters),

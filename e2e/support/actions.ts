@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { PreviewFaults } from '@/dev/browser/previewFaults';
-
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
@@ -14,7 +12,7 @@ export function pressTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
-export async function pickValue(page: Page, fieldLabel: string, value: string) {
+async function pickValue(page: Page, fieldLabel: string, value: string) {
   await pressButton(page, new RegExp(`^${fieldLabel},`));
   await page.getByLabel('Picker value').fill(value);
   await pressButton(page, 'Done');
@@ -33,10 +31,6 @@ export async function fillQuickFields(page: Page, bedTime = '23:30', wakeTime = 
   await pickValue(page, 'Bedtime', bedTime);
   await pickValue(page, 'Wake time', wakeTime);
   await rateQuickFields(page);
-}
-
-export function setPreviewFaults(page: Page, faults: PreviewFaults) {
-  return page.evaluate((previewFaults) => Object.assign(window, { previewFaults }), faults);
 }
 
 export async function advanceOnboarding(page: Page, pageNumber: number) {

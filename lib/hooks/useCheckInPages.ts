@@ -7,10 +7,9 @@ import {
 import { readLatestCheckIns } from '@/lib/database/checkIns';
 import { addDays, type CalendarDate } from '@/lib/domain/calendarDate';
 import type { CheckIn } from '@/lib/domain/checkIn';
+import { HISTORY_PAGE_SIZE } from '@/lib/queries/historySummary';
 
 import { useDatabaseQueue } from './DatabaseContext';
-
-export const HISTORY_PAGE_SIZE = 30;
 
 function getNextEndDate(page: CheckIn[]): CalendarDate | undefined {
   const lastCheckIn = page[HISTORY_PAGE_SIZE - 1];

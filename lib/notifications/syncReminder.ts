@@ -34,7 +34,7 @@ async function replaceSchedule(
   return scheduler.schedule(time, { skipToday: isTodaySaved });
 }
 
-export type SyncOutcome = 'synced' | 'scheduleFailed' | 'cancelFailed';
+type SyncOutcome = 'synced' | 'scheduleFailed' | 'cancelFailed';
 
 /**
  * Makes the scheduled notifications match the settings and today's check-in, without prompting.

@@ -1,8 +1,13 @@
-import { RATING_RANGE, type CheckIn } from '@/lib/domain/checkIn';
+import type { CheckIn } from '@/lib/domain/checkIn';
 import { computeAverageEnergy } from '@/lib/domain/energy';
 import { computeSleepMinutes } from '@/lib/domain/sleep';
 
-import { formatAverageRating, formatHours, formatSpokenHours } from './numberFormat';
+import {
+  formatAverageRating,
+  formatHours,
+  formatSpokenHours,
+  formatSpokenRating,
+} from './numberFormat';
 
 export interface Statistic {
   label: string;
@@ -13,18 +18,22 @@ export interface Statistic {
 /** Returns the three values that summarise a check-in on Today and in History. */
 export function listCheckInStatistics(checkIn: CheckIn): Statistic[] {
   const sleepMinutes = computeSleepMinutes(checkIn);
-  const energy = formatAverageRating(computeAverageEnergy(checkIn));
+  const energy = computeAverageEnergy(checkIn);
   return [
     {
       label: 'Sleep',
       value: formatHours(sleepMinutes),
       spokenValue: formatSpokenHours(sleepMinutes),
     },
-    { label: 'Energy', value: energy, spokenValue: `${energy} of ${RATING_RANGE.max}` },
+    {
+      label: 'Energy',
+      value: formatAverageRating(energy),
+      spokenValue: formatSpokenRating(energy),
+    },
     {
       label: 'Mood',
       value: String(checkIn.mood),
-      spokenValue: `${checkIn.mood} of ${RATING_RANGE.max}`,
+      spokenValue: formatSpokenRating(checkIn.mood),
     },
   ];
 }

@@ -1,3 +1,4 @@
+import { RATING_RANGE } from '@/lib/domain/checkIn';
 import { MINUTES_PER_HOUR } from '@/lib/domain/clockTime';
 
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
@@ -27,6 +28,11 @@ export function formatDuration(minutes: number): string {
 /** Returns "3.7" or "3.0". */
 export function formatAverageRating(rating: number): string {
   return (Math.round(rating * 10) / 10).toFixed(1);
+}
+
+/** Returns "3.7 of 5" or "3 of 5", for screen readers. */
+export function formatSpokenRating(rating: number): string {
+  return `${Number(formatAverageRating(rating))} of ${RATING_RANGE.max}`;
 }
 
 /** Returns "3,650". */

@@ -6,6 +6,11 @@ import { Appearance } from 'react-native';
 
 import { createDeviceServices } from '@/lib/services/device/createDeviceServices';
 
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('../../support/notificationsMock').notificationsMock,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({

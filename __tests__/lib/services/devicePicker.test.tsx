@@ -7,6 +7,10 @@ import { createDeviceServices } from '@/lib/services/device/createDeviceServices
 import { pressButton } from '../../support/actions';
 import { flushUpdates, renderApp } from '../../support/renderApp';
 
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('../../support/notificationsMock').notificationsMock,
+);
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),

@@ -4,16 +4,10 @@ import { Platform } from 'react-native';
 import { FakeClock } from '@/dev/fakes/FakeClock';
 import { createDeviceReminderScheduler } from '@/lib/services/device/deviceReminderScheduler';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-}));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('../../support/notificationsMock').notificationsMock,
+);
 
 const notifications = jest.mocked(Notifications);
 const { IosAuthorizationStatus, AndroidImportance } = Notifications;
@@ -34,7 +28,11 @@ beforeEach(() => {
   notifications.setNotificationChannelAsync.mockResolvedValue({
     importance: AndroidImportance.DEFAULT,
   });
-  notifications.requestPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+  notifications.requestPermissionsAsync.mockResolvedValue({
+    status: 'granted',
+    granted: true,
+    canAskAgain: true,
+  });
 });
 
 const PERMISSION_CASES = {

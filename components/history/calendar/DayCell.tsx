@@ -9,7 +9,7 @@ import { useToday } from '@/lib/hooks/useClock';
 import { formatCalendarDate } from '@/lib/utils/dateFormat';
 import { openCheckInForm } from '@/lib/utils/navigation';
 
-import { formatSpokenMetricValue, METRIC_LABELS } from '../trends/metricFormat';
+import { formatSpokenMetricValue, METRIC_LABELS } from '@/lib/utils/metricFormat';
 import { DayTile } from './DayTile';
 
 interface DayCellProps {

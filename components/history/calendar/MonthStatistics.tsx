@@ -12,7 +12,7 @@ import {
   formatMetricAverage,
   formatSpokenMetricValue,
   METRIC_LABELS,
-} from '../trends/metricFormat';
+} from '@/lib/utils/metricFormat';
 
 function createAverageStatistic(checkIns: CheckIn[], metric: Metric): Statistic {
   const label = `Average ${METRIC_LABELS[metric].toLowerCase()}`;

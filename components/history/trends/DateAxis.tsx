@@ -7,7 +7,7 @@ import type { TrendPeriod } from '@/lib/domain/trendPeriod';
 import { useToday } from '@/lib/hooks/useClock';
 import { formatRelativeDate, formatShortDate, formatWeekday } from '@/lib/utils/dateFormat';
 
-import { AxisLabel } from './AxisLabel';
+import { AxisLabel } from '@/components/ui/AxisLabel';
 import { PLOT_HORIZONTAL_INSET } from './trendGeometry';
 
 /** Labels each day of a one-week period, and the first and last day of a longer one. */
@@ -17,8 +17,8 @@ export function DateAxis({ period }: { period: TrendPeriod }): ReactElement {
   if (period.dayCount > DAYS_PER_WEEK) {
     return (
       <SplitRow>
-        <AxisLabel text={formatShortDate(period.startDate, today)} />
-        <AxisLabel text={formatRelativeDate(period.endDate, today)} />
+        <AxisLabel>{formatShortDate(period.startDate, today)}</AxisLabel>
+        <AxisLabel>{formatRelativeDate(period.endDate, today)}</AxisLabel>
       </SplitRow>
     );
   }
@@ -27,7 +27,7 @@ export function DateAxis({ period }: { period: TrendPeriod }): ReactElement {
     <View style={styles.row}>
       {listDatesEndingOn(period.endDate, period.dayCount).map((date) => (
         <View key={date} style={styles.column}>
-          <AxisLabel text={formatWeekday(date, 2)} />
+          <AxisLabel>{formatWeekday(date, 2)}</AxisLabel>
         </View>
       ))}
     </View>

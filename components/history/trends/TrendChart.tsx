@@ -10,7 +10,7 @@ import { useColors } from '@/lib/hooks/useColors';
 import { useElementWidth } from '@/lib/hooks/useElementWidth';
 import { formatHours } from '@/lib/utils/numberFormat';
 
-import { AxisLabel } from './AxisLabel';
+import { AxisLabel } from '@/components/ui/AxisLabel';
 import { DateAxis } from './DateAxis';
 import { computeTrendGeometry, PLOT_HEIGHT, PLOT_VERTICAL_INSET } from './trendGeometry';
 import { formatTrendSummary } from './trendSummary';
@@ -40,7 +40,7 @@ export function TrendChart({ series, period, color }: TrendChartProps): ReactEle
       <View style={styles.valueAxis}>
         {geometry.tickValues.map((value) => (
           <View key={value} style={styles.tick}>
-            <AxisLabel text={series.metric === 'sleep' ? formatHours(value) : String(value)} />
+            <AxisLabel>{series.metric === 'sleep' ? formatHours(value) : String(value)}</AxisLabel>
           </View>
         ))}
       </View>

@@ -1,7 +1,7 @@
 import type { TrendSeries } from '@/lib/domain/trendSeries';
 import { formatCount } from '@/lib/utils/numberFormat';
 
-import { formatSpokenMetricValue, METRIC_LABELS } from './metricFormat';
+import { formatSpokenMetricValue, METRIC_LABELS } from '@/lib/utils/metricFormat';
 
 /** Returns the sentences that a screen reader speaks in place of the chart. */
 export function formatTrendSummary(series: TrendSeries, dayCount: number): string {

@@ -8,7 +8,7 @@ import { SPACING } from '@/lib/constants/layout';
 import { MIN_GROUP_DAY_COUNT, type InsufficientComparison } from '@/lib/domain/insights/comparison';
 import { formatCount } from '@/lib/utils/numberFormat';
 
-import { AxisLabel } from '../AxisLabel';
+import { AxisLabel } from '@/components/ui/AxisLabel';
 import type { PatternContent } from './patternContent';
 
 interface PatternProgressProps {

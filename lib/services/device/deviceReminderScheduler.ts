@@ -24,14 +24,17 @@ async function createAndroidChannel(): Promise<Notifications.NotificationChannel
 }
 
 function toPermission({
+  status,
   granted,
   canAskAgain,
   ios,
 }: Notifications.NotificationPermissionsStatus): ReminderPermission {
   // iOS reports provisional permission as `undetermined`, although it delivers notifications.
-  if (granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) return 'granted';
-  // Android 13 reports `denied` before the first prompt, so only `canAskAgain` is reliable.
-  return canAskAgain ? 'undetermined' : 'denied';
+  const isProvisional = ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+  if (status === 'granted' || isProvisional) return 'granted';
+  // Android 13 reports `denied` before the first prompt, so `canAskAgain` decides. It reports
+  // `denied` with `granted` true when notifications are off, which no prompt can change.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 async function readPermission(

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Typography } from '@/components/ui/Typography';
+import { Typography } from './Typography';
 
 export function AxisLabel(props: ComponentProps<typeof Typography>): ReactElement {
   return <Typography variant="caption" color="secondaryText" isCompact {...props} />;

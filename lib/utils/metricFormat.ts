@@ -1,6 +1,10 @@
-import { RATING_RANGE } from '@/lib/domain/checkIn';
 import type { Metric } from '@/lib/domain/metrics';
-import { formatAverageRating, formatHours, formatSpokenHours } from '@/lib/utils/numberFormat';
+import {
+  formatAverageRating,
+  formatHours,
+  formatSpokenHours,
+  formatSpokenRating,
+} from './numberFormat';
 
 export const METRIC_LABELS: Record<Metric, string> = {
   sleep: 'Sleep',
@@ -17,6 +21,5 @@ export function formatMetricAverage(metric: Metric, average: number): string {
 
 /** Returns "7.5 hours", "3.7 of 5" or "3 of 5", for screen readers. */
 export function formatSpokenMetricValue(metric: Metric, value: number): string {
-  if (metric === 'sleep') return formatSpokenHours(value);
-  return `${Number(formatAverageRating(value))} of ${RATING_RANGE.max}`;
+  return metric === 'sleep' ? formatSpokenHours(value) : formatSpokenRating(value);
 }
