@@ -22,3 +22,14 @@ test('scrolls to the first invalid field', async ({ page }) => {
 
   await expect(page.getByText('Enter 0 to 15 drinks')).toBeInViewport();
 });
+
+test('"Fix times" scrolls to the sleep times', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/check-in?scenario=empty');
+  await fillQuickFields(page, '08:00', '07:00');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Fix times');
+
+  await expect(page.getByRole('button', { name: /^Bedtime/ })).toBeInViewport();
+});

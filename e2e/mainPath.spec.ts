@@ -10,6 +10,7 @@ import {
   pressButton,
   pressRadio,
   pressTab,
+  typeDeleteConfirmation,
 } from './support/actions';
 import { expect, test } from './support/test';
 
@@ -41,8 +42,7 @@ test('restores an export after deleting all data', async ({ page }) => {
     page.waitForEvent('download'),
     pressButton(page, /^Export JSON/),
   ]);
-  await pressButton(page, 'Delete all data');
-  await page.getByRole('textbox').fill('DELETE');
+  await typeDeleteConfirmation(page);
   await pressButton(page, 'Delete');
   await expect(page.getByRole('img', { name: 'Streak, 0 of 21 days' })).toBeVisible();
 

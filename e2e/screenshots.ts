@@ -23,9 +23,9 @@ const VARIANTS = [
   { name: 'large-text-320', options: { viewport: SMALL_VIEWPORT, locale: 'en-US' }, fontScale: 2 },
 ];
 
-/** `onLayout` needs a real frame, which a screenshot forces, and then a timer of the paused clock. */
+/** `onLayout` needs real frames, and then a timer of the paused clock. */
 async function waitForLayout(page: Page) {
-  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+  await page.waitForTimeout(200);
   await page.clock.runFor(100);
 }
 

@@ -34,11 +34,18 @@ export function CheckInForm({ initialSource, initialMode }: CheckInFormProps): R
     initialSource,
     initialMode,
   );
-  const { submit: saveCheckIn, isSaved } = useCheckInSave(source.date);
   const scrollContentRef = useRef<ScrollContentHandle>(null);
   const [fieldViews] = useState(() => new Map<AnswerField, View | null>());
   const context = useMemo(() => ({ form, source, fieldViews }), [form, source, fieldViews]);
 
+  function scrollToField(field: AnswerField): void {
+    const view = fieldViews.get(field);
+    if (view) scrollContentRef.current?.scrollToView(view);
+  }
+
+  const { submit: saveCheckIn, isSaved } = useCheckInSave(source.date, () =>
+    scrollToField('bedTime'),
+  );
   useDiscardGuard(hasEdits && !isSaved, confirmDiscard);
   // An effect, so that the discard guard is off before the navigation starts.
   useEffect(() => {
@@ -48,8 +55,7 @@ export function CheckInForm({ initialSource, initialMode }: CheckInFormProps): R
   function revealFirstError(errors: FieldErrors<CheckInFormValues>): void {
     const field = ANSWER_FIELDS.find((candidate) => errors[candidate]);
     if (!field) return;
-    const view = fieldViews.get(field);
-    if (view) scrollContentRef.current?.scrollToView(view);
+    scrollToField(field);
     AccessibilityInfo.announceForAccessibility(`Not saved. ${FIELD_ERROR_MESSAGES[field]}`);
   }
 

@@ -66,7 +66,7 @@ export function SleepCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
-  tile: { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: { flexGrow: 1, maxWidth: '100%' },
   shortcut: { marginVertical: -SPACING.sm },
 });

@@ -62,11 +62,11 @@ export function OnboardingPager({ onTakeQuiz, onSkip }: OnboardingPagerProps): R
       <View style={styles.footer}>
         <PageIndicator pageIndex={panelIndex} pageCount={ONBOARDING_PANELS.length} />
         {panelIndex < ONBOARDING_PANELS.length - 1 ? (
-          <Button label="Next" onPress={showNextPanel} />
+          <Button label="Next" onPress={showNextPanel} isCompact />
         ) : (
           <>
-            <Button label="Take chronotype quiz" onPress={onTakeQuiz} />
-            <Button variant="secondary" label="Skip" onPress={onSkip} />
+            <Button label="Take chronotype quiz" onPress={onTakeQuiz} isCompact />
+            <Button variant="secondary" label="Skip" onPress={onSkip} isCompact />
           </>
         )}
       </View>

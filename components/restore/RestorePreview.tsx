@@ -52,7 +52,9 @@ export function RestorePreview({ plan, onConfirm }: RestorePreviewProps): ReactE
               The export has a more recent version of these days than this phone.
             </Typography>
             <Typography variant="label">
-              {replacedDates.map((date) => formatShortDate(date, today)).join(', ')}
+              {replacedDates
+                .map((date) => formatShortDate(date, today).replaceAll(' ', '\u00A0'))
+                .join(', ')}
             </Typography>
           </Card>
         )}

@@ -47,7 +47,7 @@ export function ModeCard({ today }: { today: CalendarDate }): ReactElement {
             >
               <Icon name={icon} size={22} color={color} />
               <View style={styles.labels}>
-                <Typography variant="subheading" color={color}>
+                <Typography variant="label" color={color}>
                   {MODE_LABELS[mode]}
                 </Typography>
                 <Typography variant="caption" color={color}>

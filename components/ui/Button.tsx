@@ -24,6 +24,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   isDisabled?: boolean;
+  /** Limits font scaling, for a button in a fixed footer. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +35,7 @@ export function Button({
   variant = 'primary',
   icon,
   isDisabled,
+  isCompact,
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -45,7 +48,7 @@ export function Button({
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
       {icon && <Icon name={icon} color={foreground} />}
-      <Typography variant="label" color={foreground} align="center">
+      <Typography variant="label" color={foreground} align="center" isCompact={isCompact}>
         {label}
       </Typography>
     </Touchable>

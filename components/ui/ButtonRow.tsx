@@ -5,7 +5,7 @@ import { SPACING } from '@/lib/constants/layout';
 
 import { Button, type ButtonProps } from './Button';
 
-export interface ButtonRowProps {
+interface ButtonRowProps {
   primary: ButtonProps;
   secondary?: ButtonProps;
   /** The primary button's share of the free width, where the secondary button's is 1. */

@@ -29,7 +29,7 @@ export function EmptyState({
     <ScrollContent style={styles.content}>
       {illustration}
       <View style={styles.text}>
-        <Typography variant="heading" role="heading" align="center">
+        <Typography variant="heading" role="heading" aria-level={1} align="center">
           {title}
         </Typography>
         <Typography color="secondaryText" align="center">
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xl,
+    paddingTop: SPACING.lg,
     paddingBottom: SPACING.xxl,
   },
   text: { gap: SPACING.sm, maxWidth: 310 },

@@ -3,18 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/constants/layout';
 
-import { ButtonRow, type ButtonRowProps } from './ButtonRow';
+import type { ButtonProps } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Divider } from './Divider';
 
-export function FormFooter({
-  primary,
-  secondary,
-}: Pick<ButtonRowProps, 'primary' | 'secondary'>): ReactElement {
+interface FormFooterProps {
+  primary: ButtonProps;
+  secondary: ButtonProps;
+}
+
+export function FormFooter({ primary, secondary }: FormFooterProps): ReactElement {
   return (
     <View>
       <Divider />
       <View style={styles.buttons}>
-        <ButtonRow primary={primary} secondary={secondary} primaryFlexGrow={5} />
+        <ButtonRow
+          primary={{ ...primary, isCompact: true }}
+          secondary={{ ...secondary, isCompact: true }}
+          primaryFlexGrow={5}
+        />
       </View>
     </View>
   );

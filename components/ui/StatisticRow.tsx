@@ -32,6 +32,6 @@ export function StatisticRow({ statistics }: { statistics: Statistic[] }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  cell: { flex: 1, paddingHorizontal: SPACING.xs },
+  row: { flexDirection: 'row', marginHorizontal: -SPACING.md },
+  cell: { flex: 1, paddingHorizontal: 2 },
 });

@@ -80,7 +80,7 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   input: {
     width: 56,
     padding: 0,

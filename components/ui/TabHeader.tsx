@@ -15,22 +15,22 @@ interface TabHeaderProps {
 export function TabHeader({ title, subtitle }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
-        {subtitle && (
-          <Typography variant="detail" color="secondaryText" isCompact>
-            {subtitle}
-          </Typography>
-        )}
+      {subtitle && (
+        <Typography variant="detail" color="secondaryText" isCompact style={styles.subtitle}>
+          {subtitle}
+        </Typography>
+      )}
+      <View style={styles.titleRow}>
         <Typography variant="title" role="heading">
           {title}
         </Typography>
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          color="secondaryText"
+          onPress={() => router.navigate('/settings')}
+        />
       </View>
-      <IconButton
-        icon="settings-outline"
-        label="Settings"
-        color="secondaryText"
-        onPress={() => router.navigate('/settings')}
-      />
     </View>
   );
 }
@@ -38,13 +38,13 @@ export function TabHeader({ title, subtitle }: TabHeaderProps): ReactElement {
 const styles = StyleSheet.create({
   // The minimum height fits both lines, so the title stays in position when the subtitle loads.
   header: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     minHeight: 76,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.xs,
     paddingLeft: SPACING.lg + SPACING.xs,
     paddingRight: SPACING.md,
   },
-  text: { flex: 1 },
+  subtitle: { marginBottom: -SPACING.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -55,7 +55,11 @@ export function TimeField({
           </Typography>
         </View>
       )}
-      <Typography variant={icon ? 'heading' : 'label'} color={value ? 'primaryText' : unsetColor}>
+      <Typography
+        variant={icon ? 'heading' : 'label'}
+        color={value ? 'primaryText' : unsetColor}
+        isCompact={!icon}
+      >
         {formattedTime ?? 'Set time'}
       </Typography>
     </PickerButton>

@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
+import { SCHEMA_VERSION } from '@/lib/database/migrations';
 import { openSqliteConnection } from '@/lib/services/device/sqliteConnection';
 import type { Services } from '@/lib/services/services';
 
-import { FakePicker } from '../fakes/FakePicker';
+import { BrokenPicker, FakePicker } from '../fakes/FakePicker';
 import { FakeReminderScheduler } from '../fakes/FakeReminderScheduler';
 import { interceptStatements } from '../fakes/interceptStatements';
 import { browserClock } from './browserClock';
@@ -15,19 +16,23 @@ import { createScenarioOpener } from './scenarioConnection';
 export function createBrowserServices(): Services {
   const scenarioName = new URLSearchParams(window.location.search).get('scenario');
   const openConnection = scenarioName ? createScenarioOpener(scenarioName) : openSqliteConnection;
-  const permission = window.previewFaults?.isPermissionDenied ? 'denied' : 'granted';
-  const reminderScheduler = new FakeReminderScheduler(permission);
+  const { isPermissionDenied, isDatabaseNewer, isPickerBroken } = window.previewFaults ?? {};
 
   return {
-    openConnection: async () => interceptStatements(await openConnection(), applyStatementFaults),
+    async openConnection() {
+      const connection = await openConnection();
+      if (isDatabaseNewer)
+        await connection.execAsync(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
+      return interceptStatements(connection, applyStatementFaults);
+    },
     clock: browserClock,
     generateId: randomUUID,
-    reminderScheduler,
+    reminderScheduler: new FakeReminderScheduler(isPermissionDenied ? 'denied' : 'granted'),
     fileService: browserFileService,
     async openSystemSettings() {
       window.alert('On a phone, this opens the system settings.');
     },
-    Picker: FakePicker,
+    Picker: isPickerBroken ? BrokenPicker : FakePicker,
     playHaptic() {},
     applyNativeAppearance(_appearance, backgroundColor) {
       document.body.style.backgroundColor = backgroundColor;

@@ -4,8 +4,11 @@ export interface PreviewFaults {
   failingStatements?: string;
   /** Statements that match this regular expression never settle. */
   pendingStatements?: string;
-  /** Read at launch. */
+  // The following are read at launch.
   isPermissionDenied?: boolean;
+  isDatabaseNewer?: boolean;
+  /** Opening a picker throws a rendering error. */
+  isPickerBroken?: boolean;
 }
 
 declare global {

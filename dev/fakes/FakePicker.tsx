@@ -35,3 +35,7 @@ export function FakePicker({ request, onClose }: PickerProps): ReactElement {
     </PickerSheet>
   );
 }
+
+export function BrokenPicker(): never {
+  throw new Error('Injected rendering error');
+}

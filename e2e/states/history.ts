@@ -1,5 +1,28 @@
+import { expect, type Page } from '@playwright/test';
+
 import { pressButton } from '../support/actions';
 import type { ScreenState } from '../support/screenState';
+
+async function deleteSunday(page: Page) {
+  await pressButton(page, 'Delete Sunday 10 January');
+  await pressButton(page, 'Delete');
+}
+
+async function scrollToFailingPage(page: Page) {
+  await page.getByText('Last week').waitFor();
+  await page.evaluate(() =>
+    Object.assign(window, { previewFaults: { failingStatements: 'LIMIT' } }),
+  );
+  await expect(async () => {
+    await page
+      .getByTestId('check-in list')
+      .evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeInViewport({
+      ratio: 1,
+      timeout: 300,
+    });
+  }).toPass();
+}
 
 export const HISTORY_STATES: ScreenState[] = [
   { name: 'history-empty', url: '/history?scenario=empty', expectedText: 'No check-ins yet' },
@@ -22,5 +45,24 @@ export const HISTORY_STATES: ScreenState[] = [
     url: '/history?scenario=locked',
     faults: { failingStatements: 'DESC LIMIT \\?' },
     expectedText: 'Try again',
+  },
+  {
+    name: 'history-deleted',
+    url: '/history?scenario=locked',
+    prepare: deleteSunday,
+    expectedText: 'Check-in deleted',
+  },
+  {
+    name: 'history-delete-error',
+    url: '/history?scenario=locked',
+    faults: { failingStatements: 'DELETE' },
+    prepare: deleteSunday,
+    expectedText: 'Could not delete',
+  },
+  {
+    name: 'history-page-error',
+    url: '/history?scenario=sixty-days',
+    prepare: scrollToFailingPage,
+    expectedText: 'Could not load older',
   },
 ];

@@ -1,4 +1,4 @@
-import { pressButton } from '../support/actions';
+import { pressButton, typeDeleteConfirmation } from '../support/actions';
 import type { ScreenState } from '../support/screenState';
 
 const url = '/settings?scenario=sixty-days';
@@ -14,10 +14,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   {
     name: 'settings-delete-all',
     url,
-    async prepare(page) {
-      await pressButton(page, 'Delete all data');
-      await page.getByRole('textbox').fill('DELETE');
-    },
+    prepare: typeDeleteConfirmation,
     expectedText: 'Delete all data?',
   },
   {
@@ -32,5 +29,26 @@ export const SETTINGS_STATES: ScreenState[] = [
     url,
     faults: { failingStatements: 'count\\(\\*\\) FROM check_ins' },
     expectedText: 'Try again',
+  },
+  {
+    name: 'settings-loading',
+    url,
+    faults: { pendingStatements: 'count\\(\\*\\) FROM check_ins' },
+    expectedText: 'Loading',
+  },
+  {
+    name: 'settings-exported',
+    url,
+    prepare: (page) => pressButton(page, /^Export CSV/),
+    expectedText: 'Export completed',
+  },
+  {
+    name: 'settings-deleted',
+    url,
+    async prepare(page) {
+      await typeDeleteConfirmation(page);
+      await pressButton(page, 'Delete');
+    },
+    expectedText: 'All data deleted',
   },
 ];

@@ -59,3 +59,8 @@ export async function chooseFile(page: Page, text: string) {
     buffer: Buffer.from(text),
   });
 }
+
+export async function typeDeleteConfirmation(page: Page) {
+  await pressButton(page, 'Delete all data');
+  await page.getByRole('textbox').fill('DELETE');
+}

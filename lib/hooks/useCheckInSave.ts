@@ -14,7 +14,10 @@ import { useTimeFormat } from './useTimeFormat';
 import { useToast } from './useToast';
 
 /** The submitted values must have passed `validateFormValues`. */
-export function useCheckInSave(date: CalendarDate): Submission<CheckInFormValues> {
+export function useCheckInSave(
+  date: CalendarDate,
+  onFixSleepTimes: () => void,
+): Submission<CheckInFormValues> {
   const { clock, generateId, playHaptic } = useServices();
   const writeDatabase = useDatabaseWrite();
   const requestConfirmation = useConfirmation();
@@ -41,7 +44,10 @@ export function useCheckInSave(date: CalendarDate): Submission<CheckInFormValues
       createdAt: timestamp,
       updatedAt: timestamp,
     });
-    if (!(await confirmSleepLength(checkIn))) return false;
+    if (!(await confirmSleepLength(checkIn))) {
+      onFixSleepTimes();
+      return false;
+    }
     await writeDatabase((connection) => upsertCheckIn(connection, checkIn));
     playHaptic();
     displayToast('Check-in saved');

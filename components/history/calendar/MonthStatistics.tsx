@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { StatisticRow } from '@/components/ui/StatisticRow';
-import { SPACING } from '@/lib/constants/layout';
 import type { CheckIn } from '@/lib/domain/checkIn';
 import { computeMetricAverage, type Metric } from '@/lib/domain/metrics';
 import type { Statistic } from '@/lib/utils/checkInStatistics';
@@ -34,7 +32,7 @@ export function MonthStatistics({ checkIns, metric }: MonthStatisticsProps): Rea
   const countText = String(checkIns.length);
   const countLabel = checkIns.length === 1 ? 'Check-in' : 'Check-ins';
   return (
-    <Card style={styles.card}>
+    <Card>
       <StatisticRow
         statistics={[
           { label: countLabel, value: countText, spokenValue: countText },
@@ -45,7 +43,3 @@ export function MonthStatistics({ checkIns, metric }: MonthStatisticsProps): Rea
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.xs },
-});

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { MODE_LABELS } from '@/lib/constants/labels';
 import { RADIUS, SPACING } from '@/lib/constants/layout';
+import { TYPE_SCALE } from '@/lib/constants/typography';
 import { getDayOfMonth, type CalendarDate } from '@/lib/domain/calendarDate';
 import type { CheckIn } from '@/lib/domain/checkIn';
 import { computeAverageEnergy } from '@/lib/domain/energy';
@@ -74,7 +75,12 @@ export const CheckInRow = memo(function CheckInRow({
             </View>
             <View style={styles.line}>
               {statistics.map(({ label, value }) => (
-                <Typography key={label} variant="detail" color="secondaryText">
+                <Typography
+                  key={label}
+                  variant="caption"
+                  color="secondaryText"
+                  style={styles.statistic}
+                >
                   {label}{' '}
                   <Typography variant="detail" weight="medium">
                     {value}
@@ -122,6 +128,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
+  statistic: { lineHeight: TYPE_SCALE.detail.lineHeight },
   details: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });
