@@ -6,7 +6,10 @@ interface ProblemText {
   message: string;
 }
 
-const FILE_PROBLEM_TEXTS: Record<Exclude<RestoreProblem, RecordProblem>['kind'], ProblemText> = {
+const FILE_PROBLEM_TEXTS: Record<
+  Exclude<RestoreProblem['kind'], RecordProblem['kind'] | 'notAnExport'>,
+  ProblemText
+> = {
   tooLarge: {
     title: 'This file is too large',
     message: `It’s over ${MAX_EXPORT_MEGABYTES} MB, far more than any Daycrest export.`,
@@ -22,10 +25,6 @@ const FILE_PROBLEM_TEXTS: Record<Exclude<RestoreProblem, RecordProblem>['kind'],
   malformedJson: {
     title: 'This file is cut off or damaged',
     message: 'It isn’t complete, valid JSON. Try another copy of the export.',
-  },
-  notAnExport: {
-    title: 'Not a Daycrest export',
-    message: 'This JSON file seems to come from another app.',
   },
   fileUnreadable: {
     title: 'Could not read this file',
@@ -50,6 +49,11 @@ function describeRecord({ recordType, index, date }: RecordProblem): string {
 /** Dates and fields are written as in the file, so that the user can search for them there. */
 export function describeProblem(problem: RestoreProblem): ProblemText {
   switch (problem.kind) {
+    case 'notAnExport':
+      return {
+        title: 'Not a Daycrest export',
+        message: `It has no valid ${problem.key ? `“${problem.key}”` : 'content'}, so it may come from another app.`,
+      };
     case 'invalidRecord':
       return {
         title: 'An entry is invalid',

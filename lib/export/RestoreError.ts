@@ -18,11 +18,12 @@ export type RestoreProblem =
         | 'empty'
         | 'notJson'
         | 'malformedJson'
-        | 'notAnExport'
         | 'newerVersion'
         | 'fileUnreadable'
         | 'databaseUnreadable';
     }
+  /** `key` is the first missing or invalid top-level key. Unset when the JSON is not an object. */
+  | { kind: 'notAnExport'; key?: string }
   | RecordProblem;
 
 /** The picked file cannot be restored, and nothing has been written. */

@@ -44,6 +44,17 @@ function parseJson(text: string): unknown {
   }
 }
 
+function getIssueKey([issue]: [v.BaseIssue<unknown>, ...unknown[]]): string | undefined {
+  return issue.path?.[0].key as string | undefined;
+}
+
+function parseTopLevel<Output>(schema: v.GenericSchema<unknown, Output>, json: unknown): Output {
+  const result = v.safeParse(schema, json);
+  if (!result.success)
+    throw new RestoreError({ kind: 'notAnExport', key: getIssueKey(result.issues) });
+  return result.output;
+}
+
 /** Throws for the first record that fails `schema` or repeats a value of `uniqueFields`. */
 function parseRecords<Output>(
   recordType: RecordProblem['recordType'],
@@ -59,8 +70,7 @@ function parseRecords<Output>(
     };
 
     const result = v.safeParse(schema, record, { abortEarly: true });
-    if (!result.success)
-      throw createError('invalidRecord', result.issues[0].path?.[0].key as string | undefined);
+    if (!result.success) throw createError('invalidRecord', getIssueKey(result.issues));
     for (const field of uniqueFields) {
       const key = `${field}=${result.output[field]}`;
       if (seenKeys.has(key)) throw createError('duplicateRecord', field);
@@ -72,10 +82,10 @@ function parseRecords<Output>(
 
 /** Ignores unknown keys and reads absent optional keys as null. Throws `RestoreError`. */
 export function parseExport(text: string): ParsedExport {
-  const document = parseJson(text);
-  if (!v.is(headerSchema, document)) throw new RestoreError({ kind: 'notAnExport' });
-  if (document.schemaVersion > SCHEMA_VERSION) throw new RestoreError({ kind: 'newerVersion' });
-  if (!v.is(bodySchema, document)) throw new RestoreError({ kind: 'notAnExport' });
+  const json = parseJson(text);
+  const { schemaVersion } = parseTopLevel(headerSchema, json);
+  if (schemaVersion > SCHEMA_VERSION) throw new RestoreError({ kind: 'newerVersion' });
+  const document = parseTopLevel(bodySchema, json);
 
   const [settings] = parseRecords(
     'settings',

@@ -90,7 +90,8 @@ test.each([
     { settings: { celebratedAt: 'yes' } },
     { recordType: 'settings', field: 'celebratedAt' },
   ],
-  ['no checkIns', { checkIns: undefined }, { kind: 'notAnExport' }],
+  ['no checkIns', { checkIns: undefined }, { kind: 'notAnExport', key: 'checkIns' }],
+  ['a version as text', { schemaVersion: '1' }, { kind: 'notAnExport', key: 'schemaVersion' }],
   [
     'a newer version of another shape',
     { schemaVersion: 2, checkIns: {} },
