@@ -44,7 +44,8 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    // The interface is in English, and its charts do not mirror.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     [
       'expo-splash-screen',

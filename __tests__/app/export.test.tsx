@@ -91,10 +91,21 @@ test.each([
   expect(await app.database.readSettings()).toMatchObject({ lastExportedAt: null });
 });
 
-test('can export again when the share sheet never settles', async () => {
+test('a double tap opens one share sheet', async () => {
   const { fileService } = await renderApp({ url });
+  const shareFile = jest.spyOn(fileService, 'shareFile');
+
+  await pressButton(/^Export JSON/);
+  await pressButton(/^Export JSON/);
+
+  expect(shareFile).toHaveBeenCalledTimes(1);
+});
+
+test('can export again when the share sheet never settles', async () => {
+  const { fileService, advanceMinutes } = await renderApp({ url });
   jest.spyOn(fileService, 'shareFile').mockReturnValueOnce(new Promise(() => {}));
   await pressButton(/^Export JSON/);
+  await advanceMinutes(1);
 
   await pressButton(/^Export JSON/);
 

@@ -165,7 +165,7 @@ describe('permission', () => {
 });
 
 describe('a service failure', () => {
-  test.each(['schedule', 'cancel', 'getPermission'] as const)(
+  test.each(['schedule', 'cancel'] as const)(
     'in %s turns the switch off with a toast',
     async (method) => {
       const { reminderScheduler } = await renderApp({ url });
@@ -179,6 +179,16 @@ describe('a service failure', () => {
       ).toBeOnTheScreen();
     },
   );
+
+  test('in getPermission is reported and leaves the schedule', async () => {
+    const { reminderScheduler, resumeApp } = await renderWithReminder();
+    jest.spyOn(reminderScheduler, 'getPermission').mockRejectedValue(injectedError);
+
+    await resumeApp();
+
+    expect(screen.getByRole('alert', { name: /^Could not check/ })).toBeOnTheScreen();
+    expect(reminderScheduler.pendingReminders).toEqual(DAILY);
+  });
 
   test('in requestPermission is reported', async () => {
     const { reminderScheduler } = await renderApp({ url });

@@ -4,7 +4,7 @@ import { interceptStatements } from '@/dev/fakes/interceptStatements';
 
 import { pressButton } from '../support/actions';
 import { createCheckIn, createConsecutiveCheckIns } from '../support/checkIns';
-import { createExportText } from '../support/exports';
+import { BEAR_RESULT, createExportText } from '../support/exports';
 import { renderApp, TODAY, YESTERDAY, type AppOptions } from '../support/renderApp';
 import { TestDatabase } from '../support/TestDatabase';
 
@@ -78,6 +78,14 @@ describe('with a file that has new, newer and unchanged check-ins', () => {
 
     expect(screen.getByText('7 check-ins · longest streak 7')).toBeOnTheScreen();
   });
+});
+
+test('does not count check-ins when only a quiz result is restored', async () => {
+  await chooseFile(await createExportText({ chronotypeResults: [BEAR_RESULT] }));
+
+  await pressButton('Restore');
+
+  expect(screen.getByText('Restore complete')).toBeOnTheScreen();
 });
 
 test('says when a file holds nothing new', async () => {

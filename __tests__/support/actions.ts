@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
-import { Dimensions, Modal } from 'react-native';
+import { Dimensions, Modal, Platform } from 'react-native';
 
 import { MAX_CONTENT_WIDTH } from '@/lib/constants/layout';
 
@@ -16,7 +16,7 @@ async function pressByRole(role: string, name: Name) {
 
 export const pressButton = (name: Name) => pressByRole('button', name);
 export const pressRadio = (name: Name) => pressByRole('radio', name);
-export const pressTab = (name: Name) => pressByRole('tab', name);
+export const pressTab = (name: Name) => pressByRole(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -10,4 +10,5 @@ export const notificationsMock = {
   scheduleNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
 };

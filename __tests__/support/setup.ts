@@ -4,6 +4,8 @@ import * as fc from 'fast-check';
 
 import { isKnownWarning } from '@/dev/knownWarnings';
 
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalMock'));
+
 fc.configureGlobal({ seed: 20260603 });
 
 let consoleMessages: string[] = [];

@@ -52,7 +52,7 @@ export function CheckInForm({ initialSource, initialMode }: CheckInFormProps): R
     if (isSaved) returnToToday();
   }, [isSaved]);
 
-  function revealFirstError(errors: FieldErrors<CheckInFormValues>): void {
+  function reportFirstError(errors: FieldErrors<CheckInFormValues>): void {
     const field = ANSWER_FIELDS.find((candidate) => errors[candidate]);
     if (!field) return;
     scrollToField(field);
@@ -61,7 +61,7 @@ export function CheckInForm({ initialSource, initialMode }: CheckInFormProps): R
 
   function submitForm(): void {
     Keyboard.dismiss();
-    void form.handleSubmit(saveCheckIn, revealFirstError)();
+    void form.handleSubmit(saveCheckIn, reportFirstError)();
   }
 
   return (

@@ -13,10 +13,10 @@ import { FieldContainer } from './FieldContainer';
 
 export function NoteCard(): ReactElement {
   const { value: note, setValue: setNote, isInvalid } = useFormField('note');
-  const [isAdded, setIsAdded] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
 
-  if (note === null && !isAdded) {
-    return <LinkButton icon="add" label="Add a note" onPress={() => setIsAdded(true)} />;
+  if (note === null && !isOpen) {
+    return <LinkButton icon="add" label="Add a note" onPress={() => setIsOpen(true)} />;
   }
 
   // The input has no `maxLength`, which would cut pasted text without notice.
@@ -41,8 +41,11 @@ export function NoteCard(): ReactElement {
           label="Note"
           placeholder="Anything worth remembering?"
           value={note ?? ''}
-          onChangeText={setNote}
-          autoFocus={isAdded}
+          onChangeText={(text) => {
+            setIsOpen(true);
+            setNote(text || null);
+          }}
+          autoFocus={isOpen}
           multiline
           style={styles.input}
         />

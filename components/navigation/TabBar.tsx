@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -42,7 +42,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              // iOS has no trait for a tab.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}

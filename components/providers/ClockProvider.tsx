@@ -16,19 +16,19 @@ function readClock(clock: Clock): LocalDateTime & CalendarPreferences {
 /** Reads the clock at the start of every minute and on each return to the foreground. */
 export function ClockProvider({ children }: PropsWithChildren): ReactElement {
   const { clock } = useServices();
-  const [reading, setReading] = useState(() => readClock(clock));
+  const [clockState, setClockState] = useState(() => readClock(clock));
 
-  useForegroundListener(() => setReading(readClock(clock)));
+  useForegroundListener(() => setClockState(readClock(clock)));
   useEffect(() => {
     const elapsedMs = clock.getInstant().getTime() % MILLISECONDS_PER_MINUTE;
     const timer = setTimeout(
-      () => setReading(readClock(clock)),
+      () => setClockState(readClock(clock)),
       MILLISECONDS_PER_MINUTE - elapsedMs,
     );
     return () => clearTimeout(timer);
-  }, [clock, reading]);
+  }, [clock, clockState]);
 
-  const { timeZone, uses24HourClock, firstWeekdayIndex } = reading;
+  const { timeZone, uses24HourClock, firstWeekdayIndex } = clockState;
   const preferences = useMemo(
     () => ({ timeZone, uses24HourClock, firstWeekdayIndex }),
     [timeZone, uses24HourClock, firstWeekdayIndex],
@@ -36,8 +36,8 @@ export function ClockProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <CalendarPreferencesContext value={preferences}>
-      <TodayContext value={reading.date}>
-        <TimeOfDayContext value={reading.time}>{children}</TimeOfDayContext>
+      <TodayContext value={clockState.date}>
+        <TimeOfDayContext value={clockState.time}>{children}</TimeOfDayContext>
       </TodayContext>
     </CalendarPreferencesContext>
   );

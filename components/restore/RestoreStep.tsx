@@ -87,16 +87,22 @@ export function RestoreStep({ state, onChooseFile, onConfirm }: RestoreStepProps
         </EmptyState>
       );
     }
-    case 'done':
+    case 'done': {
+      const restoredCount = countRestoredCheckIns(state.plan);
       return (
         <EmptyState
           illustration={checkmarkBadge}
-          title={`${formatCount(countRestoredCheckIns(state.plan), 'check-in')} restored`}
+          title={
+            restoredCount > 0
+              ? `${formatCount(restoredCount, 'check-in')} restored`
+              : 'Restore complete'
+          }
           message="This phone now has everything that was new in your export."
           isAnnounced
         >
           {historyButton}
         </EmptyState>
       );
+    }
   }
 }

@@ -19,7 +19,7 @@ export function ReminderSwitch({ reminderTime }: { reminderTime: ClockTime }): R
   const colors = useColors();
   const { openSystemSettings } = useServices();
   const displayToast = useToast();
-  const { isOn, isBlocked, turnOn, turnOff } = useReminderControls();
+  const { isOn, isBlocked, enableReminder, disableReminder } = useReminderControls();
 
   return (
     <View>
@@ -27,7 +27,7 @@ export function ReminderSwitch({ reminderTime }: { reminderTime: ClockTime }): R
         role="switch"
         aria-label="Daily reminder"
         aria-checked={isOn}
-        onPress={() => (isOn ? turnOff() : turnOn(reminderTime))}
+        onPress={() => (isOn ? disableReminder() : enableReminder(reminderTime))}
       >
         <ListItem
           leading={<Icon name="notifications-outline" />}

@@ -16,17 +16,17 @@ const RAY_INTERVAL_MS = 45;
 const TITLE = 'Three full weeks';
 
 /** Counts from 0 to the number of rays, or starts there under reduce-motion. */
-function useLitRayCount(): number {
+function useFilledRayCount(): number {
   const intervalMs = useAnimationDuration(RAY_INTERVAL_MS);
-  const [litRayCount, setLitRayCount] = useState(intervalMs === 0 ? STREAK_GOAL_DAYS : 0);
+  const [filledRayCount, setFilledRayCount] = useState(intervalMs === 0 ? STREAK_GOAL_DAYS : 0);
 
   useEffect(() => {
-    if (litRayCount === STREAK_GOAL_DAYS) return;
-    const timer = setTimeout(() => setLitRayCount(litRayCount + 1), intervalMs);
+    if (filledRayCount === STREAK_GOAL_DAYS) return;
+    const timer = setTimeout(() => setFilledRayCount(filledRayCount + 1), intervalMs);
     return () => clearTimeout(timer);
-  }, [intervalMs, litRayCount]);
+  }, [intervalMs, filledRayCount]);
 
-  return litRayCount;
+  return filledRayCount;
 }
 
 interface CelebrationModalProps {
@@ -35,7 +35,7 @@ interface CelebrationModalProps {
 }
 
 export function CelebrationModal({ streak, onClose }: CelebrationModalProps): ReactElement {
-  const litRayCount = useLitRayCount();
+  const filledRayCount = useFilledRayCount();
   const { closeWith, modalProps } = useModalResult<'close' | 'insights'>('close', (result) => {
     onClose();
     if (result === 'insights') router.navigate('/insights');
@@ -43,7 +43,7 @@ export function CelebrationModal({ streak, onClose }: CelebrationModalProps): Re
 
   return (
     <ModalContainer label={TITLE} {...modalProps}>
-      <StreakDial streak={streak} litRayCount={litRayCount} />
+      <StreakDial streak={streak} filledRayCount={filledRayCount} />
       <Typography variant="title" role="heading" align="center">
         {TITLE}
       </Typography>

@@ -26,10 +26,10 @@ const RAYS = Array.from({ length: STREAK_GOAL_DAYS }, (_, index) => {
 interface StreakDialProps {
   streak: number;
   /** Defaults to `streak`. */
-  litRayCount?: number;
+  filledRayCount?: number;
 }
 
-export function StreakDial({ streak, litRayCount = streak }: StreakDialProps): ReactElement {
+export function StreakDial({ streak, filledRayCount = streak }: StreakDialProps): ReactElement {
   const colors = useColors();
   const isGoalReached = streak >= STREAK_GOAL_DAYS;
 
@@ -45,7 +45,7 @@ export function StreakDial({ streak, litRayCount = streak }: StreakDialProps): R
           <Line
             key={index}
             {...ray}
-            stroke={index < litRayCount ? colors.energyFill : colors.controlBackground}
+            stroke={index < filledRayCount ? colors.energyFill : colors.controlBackground}
             strokeWidth={RAY_WIDTH}
             strokeLinecap="round"
           />

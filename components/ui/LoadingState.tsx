@@ -12,8 +12,14 @@ const SPINNER_DELAY_MS = 200;
 export function LoadingState(): ReactElement {
   const colors = useColors();
   return (
-    <FadeIn delayMs={SPINNER_DELAY_MS} style={styles.container}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.actionBackground} />
+    <FadeIn
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      delayMs={SPINNER_DELAY_MS}
+      style={styles.container}
+    >
+      <ActivityIndicator aria-hidden size="large" color={colors.actionBackground} />
     </FadeIn>
   );
 }

@@ -1,5 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,15 +48,23 @@ export function ModalContainer({
       animationOut="fadeOut"
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
-      backdropColor={colors.backdrop}
       backdropOpacity={0.6}
       backdropTransitionInTiming={durationMs}
       // A longer backdrop transition flickers when the modal hides.
       backdropTransitionOutTiming={1}
       statusBarTranslucent
-      onBackdropPress={onDismiss}
+      // The default backdrop is an unlabelled button for screen readers.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={{ flex: 1, backgroundColor: colors.backdrop }}
+        />
+      }
       onBackButtonPress={onDismiss}
-      onModalHide={onHidden}
+      // `onModalHide` precedes the native dismissal on iOS, which then refuses the next modal.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>

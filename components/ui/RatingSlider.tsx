@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/constants/layout';
 import { RATING_RANGE } from '@/lib/domain/checkIn';
@@ -88,8 +88,9 @@ export function RatingSlider({
             value={value ?? RATING_RANGE.min}
             tapToSeek
             onValueChange={selectRating}
-            // Android sends no `onValueChange` for a tap on the thumb's current position.
-            onSlidingComplete={selectRating}
+            // Android sends no `onValueChange` for a tap on the thumb's current position. iOS sends
+            // `onSlidingComplete` when a scroll cancels the touch, which would set an unset rating.
+            onSlidingComplete={Platform.OS === 'ios' ? undefined : selectRating}
             thumbTintColor="transparent"
             minimumTrackTintColor="transparent"
             maximumTrackTintColor="transparent"

@@ -25,6 +25,10 @@ function parseCount(text: string): number | null {
   return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
 }
 
+function formatCountText(count: number | null): string {
+  return Number.isInteger(count) ? String(count) : '';
+}
+
 export function Stepper({
   label,
   spokenLabel = label,
@@ -34,7 +38,9 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactElement {
   const [typedText, setTypedText] = useState('');
-  const displayedText = Object.is(parseCount(typedText), value) ? typedText : String(value ?? '');
+  const displayedText = Object.is(parseCount(typedText), value)
+    ? typedText
+    : formatCountText(value);
 
   function changeBy(difference: number): void {
     onChange(Math.min(range.max, Math.max(range.min, (value || 0) + difference)));

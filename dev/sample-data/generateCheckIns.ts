@@ -42,11 +42,11 @@ function generateCheckIn(
   mode: CheckInMode,
   previousCheckIn: CheckIn | undefined,
 ): CheckIn {
-  const vary = (center: number, deviation: number): number =>
+  const sampleNormal = (center: number, deviation: number): number =>
     center + deviation * random.nextNormal();
   const followsLateCaffeine = (previousCheckIn?.lastCaffeineTime ?? '00:00') > '14:00';
-  const wakeHours = vary(isWeekend(date) ? 7.4 : 6.9, 0.25);
-  const sleepHours = vary(followsLateCaffeine ? 6.8 : 7.6, 0.45);
+  const wakeHours = sampleNormal(isWeekend(date) ? 7.4 : 6.9, 0.25);
+  const sleepHours = sampleNormal(followsLateCaffeine ? 6.8 : 7.6, 0.45);
   const morningLight = random.nextUniform() < 0.45;
   const exerciseMinutes = pickItem(random, [0, 0, 15, 30, 45, 60]);
   const caffeineCount = pickItem(random, [0, 1, 2, 2, 3]);
@@ -64,21 +64,23 @@ function generateCheckIn(
     bedTime: toRoundedTime(wakeHours - sleepHours),
     wakeTime: toRoundedTime(wakeHours),
     meals: pickItem(random, [2, 3, 3, 3, 4]),
-    energyMorning: toRating(vary(baseline + (morningLight ? 0.75 : 0.3), 0.8)),
-    energyAfternoon: toRating(vary(baseline + 0.2, 0.8)),
-    energyEvening: toRating(vary(baseline - 0.2, 0.8)),
-    mood: toRating(vary(baseline + (exerciseMinutes >= 20 ? 0.7 : 0.5), 0.7)),
-    focus: toRating(vary(baseline + 0.2, 0.8)),
+    energyMorning: toRating(sampleNormal(baseline + (morningLight ? 0.75 : 0.3), 0.8)),
+    energyAfternoon: toRating(sampleNormal(baseline + 0.2, 0.8)),
+    energyEvening: toRating(sampleNormal(baseline - 0.2, 0.8)),
+    mood: toRating(sampleNormal(baseline + (exerciseMinutes >= 20 ? 0.7 : 0.5), 0.7)),
+    focus: toRating(sampleNormal(baseline + 0.2, 0.8)),
     caffeineCount: isStandard ? caffeineCount : null,
     lastCaffeineTime:
-      isStandard && caffeineCount > 0 ? toRoundedTime(vary(10.2 + 2 * caffeineCount, 1.3)) : null,
+      isStandard && caffeineCount > 0
+        ? toRoundedTime(sampleNormal(10.2 + 2 * caffeineCount, 1.3))
+        : null,
     morningLight: isStandard ? morningLight : null,
     exerciseMinutes: isStandard ? exerciseMinutes : null,
-    stress: isStandard ? toRating(vary(5.7 - baseline, 0.8)) : null,
-    peakEnergyTime: isDeep ? toRoundedTime(vary(10.5, 0.9)) : null,
+    stress: isStandard ? toRating(sampleNormal(5.7 - baseline, 0.8)) : null,
+    peakEnergyTime: isDeep ? toRoundedTime(sampleNormal(10.5, 0.9)) : null,
     slump: isDeep ? slump : null,
-    slumpTime: isDeep && slump !== 'none' ? toRoundedTime(vary(15, 0.6)) : null,
-    sleepQuality: isDeep ? toRating(vary(sleepHours - 3.9, 0.6)) : null,
+    slumpTime: isDeep && slump !== 'none' ? toRoundedTime(sampleNormal(15, 0.6)) : null,
+    sleepQuality: isDeep ? toRating(sampleNormal(sleepHours - 3.9, 0.6)) : null,
     note: random.nextUniform() < 0.12 ? pickItem(random, NOTES) : null,
     createdAt: timestamp,
     updatedAt: timestamp,

@@ -1,5 +1,5 @@
 import type { Database } from '@/lib/database/database';
 import { createRequiredContext } from '@/lib/utils/requiredContext';
 
-export const [DatabaseContext, useDatabaseQueue] =
+export const [DatabaseContext, useDatabaseContext] =
   createRequiredContext<Database>('DatabaseContext');

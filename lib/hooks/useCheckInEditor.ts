@@ -3,6 +3,7 @@ import { useForm, useFormState, type Resolver, type UseFormReturn } from 'react-
 
 import type { CalendarDate } from '@/lib/domain/calendarDate';
 import { ANSWER_FIELDS, type CheckInFormValues, type CheckInMode } from '@/lib/domain/checkIn';
+import { BACKFILL_DAY_COUNT, isSelectableDate } from '@/lib/domain/checkInDates';
 import {
   createEmptyValues,
   createValuesFromCheckIn,
@@ -10,7 +11,8 @@ import {
 } from '@/lib/domain/checkInForm';
 import { readCheckInFormSource, type CheckInFormSource } from '@/lib/queries/checkInFormSource';
 
-import { useDatabaseQueue } from './DatabaseContext';
+import { useDatabaseContext } from './DatabaseContext';
+import { useToday } from './useClock';
 import { useConfirmation } from './useConfirmation';
 import { useToast } from './useToast';
 
@@ -45,7 +47,8 @@ export function useCheckInEditor(
   initialSource: CheckInFormSource,
   initialMode: CheckInMode,
 ): CheckInEditor {
-  const database = useDatabaseQueue();
+  const database = useDatabaseContext();
+  const today = useToday();
   const requestConfirmation = useConfirmation();
   const displayToast = useToast();
   const [source, setSource] = useState(initialSource);
@@ -74,12 +77,15 @@ export function useCheckInEditor(
 
   async function changeDate(date: CalendarDate): Promise<void> {
     if (date === source.date) return;
+    if (!isSelectableDate(date, today)) {
+      return displayToast(`Choose today or one of the ${BACKFILL_DAY_COUNT} days before`);
+    }
     try {
       const nextSource = await database.read((connection) =>
         readCheckInFormSource(connection, date),
       );
-      const carriesInputOver = !source.storedCheckIn && !nextSource.storedCheckIn;
-      if (!carriesInputOver) {
+      const retainsValues = !source.storedCheckIn && !nextSource.storedCheckIn;
+      if (!retainsValues) {
         if (hasEdits && !(await confirmDiscard())) return;
         form.reset(createInitialValues(nextSource, form.getValues('mode')));
       }

@@ -4,17 +4,11 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { readLatestCheckIns } from '@/lib/database/checkIns';
-import { addDays, type CalendarDate } from '@/lib/domain/calendarDate';
+import type { CalendarDate } from '@/lib/domain/calendarDate';
 import type { CheckIn } from '@/lib/domain/checkIn';
-import { HISTORY_PAGE_SIZE } from '@/lib/queries/historySummary';
+import { getNextPageEndDate, readHistoryPage } from '@/lib/queries/historyPage';
 
-import { useDatabaseQueue } from './DatabaseContext';
-
-function getNextEndDate(page: CheckIn[]): CalendarDate | undefined {
-  const lastCheckIn = page[HISTORY_PAGE_SIZE - 1];
-  return lastCheckIn && addDays(lastCheckIn.date, -1);
-}
+import { useDatabaseContext } from './DatabaseContext';
 
 function flattenPages({ pages }: InfiniteData<CheckIn[]>): CheckIn[] {
   return pages.flat();
@@ -22,13 +16,13 @@ function flattenPages({ pages }: InfiniteData<CheckIn[]>): CheckIn[] {
 
 /** Reads the check-ins newest first, one page at a time. */
 export function useCheckInPages(): UseInfiniteQueryResult<CheckIn[]> {
-  const database = useDatabaseQueue();
+  const database = useDatabaseContext();
   return useInfiniteQuery({
     queryKey: ['checkInPages'],
     queryFn: ({ pageParam: endDate }) =>
-      database.read((connection) => readLatestCheckIns(connection, HISTORY_PAGE_SIZE, endDate)),
+      database.read((connection) => readHistoryPage(connection, endDate)),
     initialPageParam: undefined as CalendarDate | undefined,
-    getNextPageParam: getNextEndDate,
+    getNextPageParam: getNextPageEndDate,
     select: flattenPages,
   });
 }

@@ -7,7 +7,7 @@ import {
 
 import type { SqlConnection } from '@/lib/database/connection';
 
-import { useDatabaseQueue } from './DatabaseContext';
+import { useDatabaseContext } from './DatabaseContext';
 
 /** Caches `read` under `queryKey` until the next write. `queryKey` must hold all of its inputs. */
 export function useDatabaseQuery<Data>(
@@ -15,6 +15,6 @@ export function useDatabaseQuery<Data>(
   read: (connection: SqlConnection) => Promise<Data>,
   options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
 ): UseQueryResult<Data> {
-  const database = useDatabaseQueue();
+  const database = useDatabaseContext();
   return useQuery({ queryKey, queryFn: () => database.read(read), ...options });
 }

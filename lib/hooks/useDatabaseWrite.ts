@@ -3,11 +3,11 @@ import { useCallback } from 'react';
 
 import type { Database } from '@/lib/database/database';
 
-import { useDatabaseQueue } from './DatabaseContext';
+import { useDatabaseContext } from './DatabaseContext';
 
 /** Returns a function that runs one transaction and then refreshes every query. */
 export function useDatabaseWrite(): Database['write'] {
-  const database = useDatabaseQueue();
+  const database = useDatabaseContext();
   const queryClient = useQueryClient();
 
   return useCallback(

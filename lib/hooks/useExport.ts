@@ -6,29 +6,33 @@ import { createExportFile, type ExportFormat } from '@/lib/export/exportFile';
 import type { ShareOutcome } from '@/lib/services/services';
 import { useServices } from '@/lib/services/ServicesContext';
 
-import { useDatabaseQueue } from './DatabaseContext';
+import { useDatabaseContext } from './DatabaseContext';
 import { useToday } from './useClock';
 import { useDatabaseWrite } from './useDatabaseWrite';
 import { useToast } from './useToast';
 
+/** A timer ends the double-tap lock, because the share sheet's promise may never settle on iOS. */
+const REPEAT_LOCK_MS = 1500;
+
 /** Returns a function that hands all data to the share sheet. It never rejects. */
 export function useExport(): (format: ExportFormat) => Promise<void> {
   const { clock, fileService } = useServices();
-  const database = useDatabaseQueue();
+  const database = useDatabaseContext();
   const writeDatabase = useDatabaseWrite();
   const displayToast = useToast();
   const today = useToday();
-  const isReadingRef = useRef(false);
+  const isLockedRef = useRef(false);
 
   async function shareData(format: ExportFormat, exportedAt: string): Promise<ShareOutcome> {
-    // Only the read blocks a second tap, because the share sheet's promise may never settle on iOS.
-    isReadingRef.current = true;
-    const data = await database.read(readAllData).finally(() => (isReadingRef.current = false));
+    const data = await database.read(readAllData);
     return fileService.shareFile(createExportFile(format, data, today, exportedAt));
   }
 
   return async (format) => {
-    if (isReadingRef.current) return;
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    setTimeout(() => (isLockedRef.current = false), REPEAT_LOCK_MS);
+
     const exportedAt = clock.getInstant().toISOString();
     const outcome = await shareData(format, exportedAt).catch(() => 'failed' as const);
     if (outcome === 'failed' || outcome === 'cancelled')

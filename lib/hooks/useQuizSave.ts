@@ -32,7 +32,7 @@ export function useQuizSave(): Submission<number[]> {
       cancelLabel: reminder.isOn ? `Keep ${format(reminderTime)}` : 'Not now',
     });
     if (!isAccepted) return;
-    const permission = await reminder.turnOn(suggestedTime);
+    const permission = await reminder.enableReminder(suggestedTime);
     if (permission === 'denied') displayToast(NOTIFICATIONS_OFF_MESSAGE);
   }
 

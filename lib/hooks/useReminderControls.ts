@@ -10,8 +10,8 @@ interface ReminderControls {
   /** The system settings prevent notifications. */
   isBlocked: boolean;
   /** Resolves to the answer to the permission request, or null if the request failed. */
-  turnOn: (time: ClockTime) => Promise<'granted' | 'denied' | null>;
-  turnOff: () => Promise<void>;
+  enableReminder: (time: ClockTime) => Promise<'granted' | 'denied' | null>;
+  disableReminder: () => Promise<void>;
 }
 
 export function useReminderControls(): ReminderControls {
@@ -25,7 +25,7 @@ export function useReminderControls(): ReminderControls {
     isOn: reminderEnabled && permission === 'granted',
     // After the first refusal on Android, the permission is `undetermined` again.
     isBlocked: permission === 'denied' || (reminderEnabled && permission === 'undetermined'),
-    async turnOn(reminderTime) {
+    async enableReminder(reminderTime) {
       try {
         const answer = await reminderScheduler.requestPermission();
         // Stored even when denied, so the reminder starts once it is allowed in system settings.
@@ -36,6 +36,6 @@ export function useReminderControls(): ReminderControls {
         return null;
       }
     },
-    turnOff: () => changeSettings({ reminderEnabled: false }),
+    disableReminder: () => changeSettings({ reminderEnabled: false }),
   };
 }

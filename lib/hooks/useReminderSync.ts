@@ -4,7 +4,7 @@ import { readReminderInputs, syncReminder } from '@/lib/notifications/syncRemind
 import { useServices } from '@/lib/services/ServicesContext';
 import { createTaskQueue } from '@/lib/utils/taskQueue';
 
-import { useDatabaseQueue } from './DatabaseContext';
+import { useDatabaseContext } from './DatabaseContext';
 import { useCalendarPreferences, useToday } from './useClock';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDatabaseWrite } from './useDatabaseWrite';
@@ -13,6 +13,7 @@ import { useReminderPermission } from './useReminderPermission';
 import { useToast } from './useToast';
 
 const FAILURE_MESSAGES = {
+  permissionFailed: 'Could not check whether notifications are allowed',
   scheduleFailed: 'Could not set the reminder, so it’s now off',
   cancelFailed: 'Could not clear the reminder. It may still appear.',
 };
@@ -23,7 +24,7 @@ const FAILURE_MESSAGES = {
  */
 export function useReminderSync(): void {
   const { reminderScheduler, clock } = useServices();
-  const { read } = useDatabaseQueue();
+  const { read } = useDatabaseContext();
   const write = useDatabaseWrite();
   const displayToast = useToast();
   const today = useToday();

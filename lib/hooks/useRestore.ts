@@ -5,7 +5,7 @@ import { applyRestorePlan, hasChanges, planRestore, type RestorePlan } from '@/l
 import { RestoreError, type RestoreProblem } from '@/lib/export/RestoreError';
 import { useServices } from '@/lib/services/ServicesContext';
 
-import { useDatabaseQueue } from './DatabaseContext';
+import { useDatabaseContext } from './DatabaseContext';
 import { useDatabaseWrite } from './useDatabaseWrite';
 import { useToast } from './useToast';
 
@@ -23,7 +23,7 @@ interface Restore {
 
 export function useRestore(): Restore {
   const { fileService } = useServices();
-  const database = useDatabaseQueue();
+  const database = useDatabaseContext();
   const writeDatabase = useDatabaseWrite();
   const displayToast = useToast();
   const [state, setState] = useState<RestoreState>({ step: 'start' });

@@ -19,5 +19,6 @@ export interface ReminderScheduler {
   requestPermission(): Promise<'granted' | 'denied'>;
   /** Resolves to the id of the scheduled group of requests. */
   schedule(time: ClockTime, options?: ScheduleOptions): Promise<string>;
+  /** Also removes a reminder that has been delivered. */
   cancel(id: string): Promise<void>;
 }

@@ -24,17 +24,7 @@ export async function readReminderInputs(
   return { isEnabled: reminderEnabled, time: reminderTime, isTodaySaved };
 }
 
-/** Always reschedules: Android still lists requests whose alarms a force-stop has removed. */
-async function replaceSchedule(
-  scheduler: ReminderScheduler,
-  { isEnabled, time, isTodaySaved }: ReminderInputs,
-): Promise<string | null> {
-  await scheduler.cancel(REMINDER_GROUP_ID);
-  if (!isEnabled || (await scheduler.getPermission()) !== 'granted') return null;
-  return scheduler.schedule(time, { skipToday: isTodaySaved });
-}
-
-type SyncOutcome = 'synced' | 'scheduleFailed' | 'cancelFailed';
+type SyncOutcome = 'synced' | 'permissionFailed' | 'scheduleFailed' | 'cancelFailed';
 
 /**
  * Makes the scheduled notifications match the settings and today's check-in, without prompting.
@@ -46,13 +36,22 @@ export async function syncReminder(
   clock: Clock,
 ): Promise<SyncOutcome> {
   const today = toLocalDateTime(clock.getInstant(), clock.getCalendarPreferences().timeZone).date;
-  const inputs = await database.read((connection) => readReminderInputs(connection, today));
+  const { isEnabled, time, isTodaySaved } = await database.read((connection) =>
+    readReminderInputs(connection, today),
+  );
 
-  let notificationId: string | null;
+  const permission = isEnabled ? await scheduler.getPermission().catch(() => 'unreadable') : null;
+  if (permission === 'unreadable') return 'permissionFailed';
+
+  let notificationId: string | null = null;
   try {
-    notificationId = await replaceSchedule(scheduler, inputs);
+    // Always reschedules: Android still lists requests whose alarms a force-stop has removed.
+    await scheduler.cancel(REMINDER_GROUP_ID);
+    if (permission === 'granted') {
+      notificationId = await scheduler.schedule(time, { skipToday: isTodaySaved });
+    }
   } catch {
-    if (!inputs.isEnabled) return 'cancelFailed';
+    if (!isEnabled) return 'cancelFailed';
     // Removes any requests that were scheduled before the error.
     await Promise.allSettled([scheduler.cancel(REMINDER_GROUP_ID)]);
     await database.write((connection) =>

@@ -4,8 +4,6 @@ import type { CalendarDate } from '@/lib/domain/calendarDate';
 import { filterSelectableDates, findLatestMissedDate } from '@/lib/domain/checkInDates';
 import { computeStreaks } from '@/lib/domain/streak';
 
-export const HISTORY_PAGE_SIZE = 30;
-
 export interface HistorySummary {
   /** Every date that has a check-in, ascending. */
   loggedDates: CalendarDate[];

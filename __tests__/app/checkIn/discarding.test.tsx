@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { pickValue, pressButton, pressRadio, selectRating } from '../../support/actions';
+import { pickValue, pressButton, pressRadio, selectRating, typeText } from '../../support/actions';
 import { createCheckIn } from '../../support/checkIns';
 import { flushUpdates, renderApp, YESTERDAY } from '../../support/renderApp';
 
@@ -45,6 +45,17 @@ describe.each([
 test('closes without asking when only the mode of a new check-in changed', async () => {
   await renderApp({ url: '/check-in' });
   await pressRadio('Deep');
+
+  await pressButton('Cancel');
+
+  expect(screen).toHavePathname('/');
+});
+
+test('closes without asking when a note was typed and erased', async () => {
+  await renderApp({ url: '/check-in' });
+  await pressButton('Add a note');
+  await typeText('Note', 'Tired');
+  await typeText('Note', '');
 
   await pressButton('Cancel');
 

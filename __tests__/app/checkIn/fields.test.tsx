@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { pickValue, pressButton, pressRadio, selectRating, typeText } from '../../support/actions';
 import { createCheckIn, DEEP_ANSWERS } from '../../support/checkIns';
@@ -69,17 +70,44 @@ test('increases a typed count', async () => {
   expect(screen.getByLabelText('Exercise minutes')).toHaveDisplayValue('47');
 });
 
-test.each(['valueChange', 'slidingComplete'])(
-  'sets a rating on the slider’s %s event',
-  async (eventName) => {
-    await renderApp({ url });
+async function emitSliderEvent(eventName: string, value: number) {
+  fireEvent(screen.getByTestId('Mood slider', { includeHiddenElements: true }), eventName, value);
+  await flushUpdates();
+}
 
-    fireEvent(screen.getByTestId('Mood slider', { includeHiddenElements: true }), eventName, 1);
-    await flushUpdates();
+test('sets a rating when its slider moves', async () => {
+  await renderApp({ url });
 
-    expect(screen.getByRole('radio', { name: 'Mood, 1 of 5, Very low' })).toBeChecked();
-  },
-);
+  await emitSliderEvent('valueChange', 2);
+
+  expect(screen.getByRole('radio', { name: 'Mood, 2 of 5, Low' })).toBeChecked();
+});
+
+test('a touch that ends on the unset thumb is a tap on Android and a cancel on iOS', async () => {
+  await renderApp({ url });
+
+  await emitSliderEvent('slidingComplete', 1);
+
+  expect(screen.queryAllByText('Very low')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('shows an empty count, not NaN, when invalid text was hidden and shown again', async () => {
+  await renderApp({ url });
+  await typeText('Exercise minutes', '2.5');
+
+  await pressRadio('Quick');
+  await pressRadio('Standard');
+
+  expect(screen.getByLabelText('Exercise minutes')).toHaveDisplayValue('');
+});
+
+test('keeps the note input while a stored note is erased', async () => {
+  await renderApp({ url, checkIns: [createCheckIn(TODAY, { note: 'Tired' })] });
+
+  await typeText('Note', '');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+});
 
 test('plays a haptic for a rating', async () => {
   const { services } = await renderApp({ url });

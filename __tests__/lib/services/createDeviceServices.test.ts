@@ -46,6 +46,15 @@ test.each([
 });
 
 test.each([
+  ['GMT+08:00', 'Etc/GMT-8'],
+  ['GMT-03:00', 'Etc/GMT+3'],
+])('the clock names the offset %s as %s', (timeZone, expected) => {
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone }]);
+
+  expect(services.clock.getCalendarPreferences().timeZone).toBe(expected);
+});
+
+test.each([
   ['system', 'unspecified'],
   ['dark', 'dark'],
 ] as const)('applies the appearance %s as the color scheme %s', (appearance, expected) => {

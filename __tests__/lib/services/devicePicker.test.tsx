@@ -68,17 +68,29 @@ test('limits the date to today and the seven days before', async () => {
 
   expect(getPickerOptions()).toMatchObject({
     mode: 'date',
-    minimumDate: new Date('2026-03-22T00:00:00Z'),
-    maximumDate: new Date('2026-03-29T23:59:59Z'),
+    timeZoneName: 'Europe/Berlin',
+    minimumDate: new Date('2026-03-22T00:00:00+01:00'),
+    maximumDate: new Date('2026-03-29T23:59:00+02:00'),
   });
 });
 
 test('sets the picked date', async () => {
   await openPicker(/^Date/);
 
-  await selectInstant('2026-03-28T12:00:00Z');
+  await selectInstant('2026-03-28T00:30:00+01:00');
 
   expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+});
+
+test('refuses a date that a picker returns outside the range', async () => {
+  await openPicker(/^Date/);
+
+  await selectInstant('2026-03-30T12:00:00Z');
+
+  expect(
+    screen.getByRole('alert', { name: 'Choose today or one of the 7 days before' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Date, Today' })).toBeOnTheScreen();
 });
 
 if (isIos) {

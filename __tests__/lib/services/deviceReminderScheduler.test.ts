@@ -186,3 +186,11 @@ test('shows a reminder that fires in the foreground', async () => {
     shouldShowList: true,
   });
 });
+
+test('cancelling removes a delivered reminder', async () => {
+  notifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
+
+  await createScheduler().cancel('daily-reminder');
+
+  expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});

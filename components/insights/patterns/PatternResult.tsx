@@ -12,7 +12,7 @@ interface PatternResultProps {
   content: PatternContent;
 }
 
-function Finding({ comparison, content }: PatternResultProps): ReactElement {
+function ComparisonSentence({ comparison, content }: PatternResultProps): ReactElement {
   const { habit, outcome, measure, comparatives, nextDayCheckIn } = content;
   const outcomeTime = nextDayCheckIn ? ' that night' : '';
   if (comparison.kind === 'noDifference') {
@@ -46,7 +46,7 @@ export function PatternResult({ comparison, content }: PatternResultProps): Reac
   }));
   return (
     <>
-      <Finding comparison={comparison} content={content} />
+      <ComparisonSentence comparison={comparison} content={content} />
       <MeanBars bars={bars} measure={content.measure} color={content.barColor} />
     </>
   );

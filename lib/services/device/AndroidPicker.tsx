@@ -8,14 +8,15 @@ import type { PickerProps } from '../services';
 import { toNativePickerOptions, toPickerValue } from './pickerValues';
 
 export function AndroidPicker({ request, onClose }: PickerProps): null {
-  const { uses24HourClock } = useCalendarPreferences();
+  const { uses24HourClock, timeZone } = useCalendarPreferences();
   const displayToast = useToast();
 
   const openDialog = useEffectEvent(() => {
+    const options = toNativePickerOptions(request, timeZone);
     DateTimePickerAndroid.open({
-      ...toNativePickerOptions(request),
+      ...options,
       is24Hour: uses24HourClock,
-      onValueChange: (_event, instant) => onClose(toPickerValue(request.mode, instant)),
+      onValueChange: (_event, instant) => onClose(toPickerValue(options, instant)),
       onDismiss: () => onClose(null),
       onError: () => {
         displayToast('Could not open the picker, try again');

@@ -106,6 +106,7 @@ export function createDeviceReminderScheduler(clock: Clock): ReminderScheduler {
         if (identifier.startsWith(`${id}:`))
           await Notifications.cancelScheduledNotificationAsync(identifier);
       }
+      await Notifications.dismissAllNotificationsAsync();
     },
   };
 }

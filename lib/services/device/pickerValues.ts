@@ -1,9 +1,7 @@
-import { toUtcCalendarDate } from '@/lib/domain/calendarDate';
+import { toInstant, toLocalDateTime } from '@/lib/domain/localDateTime';
 
 import type { PickerRequest } from '../services';
 
-// The native pickers exchange instants. Showing them in UTC keeps 02:30 selectable on the day of
-// a clock change, and makes the result independent of the device's zone.
 const TIME_PICKER_DATE = '2001-01-15';
 
 interface NativePickerOptions {
@@ -14,20 +12,28 @@ interface NativePickerOptions {
   maximumDate?: Date;
 }
 
-export function toNativePickerOptions(request: PickerRequest): NativePickerOptions {
-  const commonOptions = { mode: request.mode, timeZoneName: 'UTC' };
+/**
+ * The native pickers exchange instants. Times are picked in UTC on a fixed date, so that no clock
+ * change skips one. Dates are picked in the device's `timeZone`, in which Android reads the bounds.
+ */
+export function toNativePickerOptions(
+  request: PickerRequest,
+  timeZone: string,
+): NativePickerOptions {
   if (request.mode === 'time') {
-    return { ...commonOptions, value: new Date(`${TIME_PICKER_DATE}T${request.value}:00Z`) };
+    const value = toInstant({ date: TIME_PICKER_DATE, time: request.value }, 'UTC');
+    return { mode: 'time', timeZoneName: 'UTC', value };
   }
   return {
-    ...commonOptions,
-    value: new Date(`${request.value}T12:00:00Z`),
-    minimumDate: new Date(`${request.minDate}T00:00:00Z`),
-    maximumDate: new Date(`${request.maxDate}T23:59:59Z`),
+    mode: 'date',
+    timeZoneName: timeZone,
+    value: toInstant({ date: request.value, time: '12:00' }, timeZone),
+    minimumDate: toInstant({ date: request.minDate, time: '00:00' }, timeZone),
+    maximumDate: toInstant({ date: request.maxDate, time: '23:59' }, timeZone),
   };
 }
 
 /** Returns `HH:mm` for a time picker and `YYYY-MM-DD` for a date picker. */
-export function toPickerValue(mode: PickerRequest['mode'], instant: Date): string {
-  return mode === 'time' ? instant.toISOString().slice(11, 16) : toUtcCalendarDate(instant);
+export function toPickerValue({ mode, timeZoneName }: NativePickerOptions, instant: Date): string {
+  return toLocalDateTime(instant, timeZoneName)[mode];
 }
