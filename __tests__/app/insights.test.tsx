@@ -44,7 +44,7 @@ test('says what each card needs when all 14 check-ins are future-dated', async (
   expect(screen.getByText(/^Log peak time in Deep mode on 5 more days/)).toBeOnTheScreen();
   expect(screen.getByText(/dated after today count once their day comes/)).toBeOnTheScreen();
   expect(screen.getByText(/^Log your energy today/)).toBeOnTheScreen();
-  expect(screen.getAllByText(/in Standard mode on 6 more days/)).toHaveLength(4);
+  expect(screen.getAllByText(/^Needs 3 more days .+ and 3 more days /)).toHaveLength(4);
 });
 
 test('moves the heatmap on at midnight', async () => {
@@ -61,7 +61,7 @@ test('moves the heatmap on at midnight', async () => {
 test('uses the saved chronotype’s caffeine cut-off in Patterns', async () => {
   await renderInsightsTab({ checkIns: FOURTEEN_CHECK_INS, chronotypeResults: [WOLF_RESULT] });
 
-  expect(screen.getAllByText(/with a drink after 15:00/)).toHaveLength(2);
+  expect(screen.getAllByText(/with caffeine after 15:00/)).toHaveLength(2);
 });
 
 test('explains both evidence labels in "How to read these"', async () => {

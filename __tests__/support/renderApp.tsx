@@ -32,7 +32,7 @@ export interface AppOptions extends DatabaseSeed {
 
 /** Runs the timers and promises that an interaction starts: queries, fades and navigation. */
 export async function flushUpdates() {
-  for (let round = 0; round < 6; round++) {
+  for (let round = 0; round < 9; round++) {
     await act(() => jest.advanceTimersByTimeAsync(100));
   }
 }

@@ -15,7 +15,7 @@ export default function InsightsRoute(): ReactElement {
     <ScreenContainer isTab>
       <TabHeader
         title="Insights"
-        subtitle={isUnlocked ? 'From your recent check-ins' : undefined}
+        subtitle={isUnlocked ? 'From your latest check-ins' : undefined}
       />
       <QueryContent query={summaryQuery}>
         {(summary) =>

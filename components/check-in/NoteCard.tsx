@@ -55,5 +55,5 @@ export function NoteCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: { height: 120, textAlignVertical: 'top' },
+  input: { minHeight: 120, maxHeight: 240, textAlignVertical: 'top' },
 });

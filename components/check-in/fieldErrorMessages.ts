@@ -16,7 +16,7 @@ export const FIELD_ERROR_MESSAGES: Record<AnswerField, string> = {
   meals: formatCountError('meals', 'meals'),
   caffeineCount: formatCountError('caffeineCount', 'drinks'),
   lastCaffeineTime: 'Add the time of your last drink',
-  morningLight: 'Choose yes or no for morning light',
+  morningLight: 'Choose yes or no for daylight',
   exerciseMinutes: formatCountError('exerciseMinutes', 'minutes'),
   stress: 'Rate your stress',
   peakEnergyTime: 'Add the time your energy peaked',

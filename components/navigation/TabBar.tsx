@@ -23,6 +23,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const colors = useColors();
   const selectedRouteName = state.routes[state.index]?.name;
 
+  function selectTab(routeName: string): void {
+    // `useScrollToTop` listens for this event.
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View
       role="navigation"
@@ -46,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-label={label}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={() => selectTab(routeName)}
               style={styles.tab}
             >
               <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />

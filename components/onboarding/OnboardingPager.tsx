@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppLogo } from '@/components/ui/AppLogo';
 import { Button } from '@/components/ui/Button';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { Typography } from '@/components/ui/Typography';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/constants/layout';
 import { ReduceMotionContext } from '@/lib/hooks/useMotion';
@@ -64,10 +65,10 @@ export function OnboardingPager({ onTakeQuiz, onSkip }: OnboardingPagerProps): R
         {panelIndex < ONBOARDING_PANELS.length - 1 ? (
           <Button label="Next" onPress={showNextPanel} isCompact />
         ) : (
-          <>
+          <TapGuard style={styles.buttons}>
             <Button label="Take chronotype quiz" onPress={onTakeQuiz} isCompact />
             <Button variant="secondary" label="Skip" onPress={onSkip} isCompact />
-          </>
+          </TapGuard>
         )}
       </View>
     </>
@@ -84,5 +85,6 @@ const styles = StyleSheet.create({
   },
   panel: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
   title: { marginTop: SPACING.lg },
+  buttons: { gap: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
 });

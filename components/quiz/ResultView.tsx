@@ -9,6 +9,7 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { FormFooter } from '@/components/ui/FormFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/lib/constants/layout';
 import type { Chronotype } from '@/lib/domain/chronotypeResult';
@@ -46,10 +47,12 @@ export function ResultView({ chronotype, onRetake, onSave }: ResultViewProps): R
           A starting point, not a medical assessment.
         </Typography>
       </ScrollContent>
-      <FormFooter
-        secondary={{ label: 'Retake', onPress: onRetake }}
-        primary={{ label: 'Save result', onPress: onSave }}
-      />
+      <TapGuard>
+        <FormFooter
+          secondary={{ label: 'Retake', onPress: onRetake }}
+          primary={{ label: 'Save result', onPress: onSave }}
+        />
+      </TapGuard>
     </>
   );
 }

@@ -18,7 +18,7 @@ export function DeleteAllModal({ entryCount, onClose }: DeleteAllModalProps): Re
   return (
     <ConfirmationModal
       title="Delete all data?"
-      message={`This removes ${formatCount(entryCount, 'check-in')}, your chronotype and your settings. It can’t be undone.`}
+      message={`This removes ${formatCount(entryCount, 'check-in')}, any quiz results and your settings. It can’t be undone.`}
       confirmLabel="Delete"
       isDestructive
       isConfirmDisabled={text.trim() !== CONFIRMATION_WORD}

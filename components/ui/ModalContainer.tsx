@@ -14,6 +14,8 @@ import { FADE_DURATION_MS, RADIUS, SPACING } from '@/lib/constants/layout';
 import { useColors } from '@/lib/hooks/useColors';
 import { useAnimationDuration } from '@/lib/hooks/useMotion';
 
+import { TapGuard } from './TapGuard';
+
 interface ModalContainerProps extends PropsWithChildren {
   label: string;
   placement?: 'center' | 'bottom';
@@ -67,39 +69,42 @@ export function ModalContainer({
       {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <View
-          style={[
-            styles.safeArea,
-            styles[placement],
-            { paddingTop: insets.top + SPACING.md, paddingBottom: insets.bottom + SPACING.md },
-          ]}
-        >
+      <TapGuard style={styles.guard}>
+        <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
           <View
-            onAccessibilityEscape={onDismiss}
             style={[
-              styles.surface,
-              { backgroundColor: colors.cardBackground, borderColor: colors.divider },
+              styles.safeArea,
+              styles[placement],
+              { paddingTop: insets.top + SPACING.md, paddingBottom: insets.bottom + SPACING.md },
             ]}
           >
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={
-                placement === 'center' ? styles.dialogContent : styles.sheetContent
-              }
+            <View
+              onAccessibilityEscape={onDismiss}
+              style={[
+                styles.surface,
+                { backgroundColor: colors.cardBackground, borderColor: colors.divider },
+              ]}
             >
-              {children}
-            </ScrollView>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={
+                  placement === 'center' ? styles.dialogContent : styles.sheetContent
+                }
+              >
+                {children}
+              </ScrollView>
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </TapGuard>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  guard: { flex: 1 },
   keyboardArea: { flex: 1, pointerEvents: 'box-none' },
   safeArea: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
   center: { justifyContent: 'center', paddingHorizontal: SPACING.lg },

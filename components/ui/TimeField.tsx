@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/lib/constants/layout';
+import { TYPE_SCALE } from '@/lib/constants/typography';
 import type { ClockTime } from '@/lib/domain/clockTime';
+import { useCalendarPreferences } from '@/lib/hooks/useClock';
 import { useColors } from '@/lib/hooks/useColors';
 import { useTimeFormat } from '@/lib/hooks/useTimeFormat';
 
@@ -32,6 +34,9 @@ export function TimeField({
   const colors = useColors();
   const timeFormat = useTimeFormat();
   const formattedTime = value && timeFormat.format(value);
+  const { uses24HourClock } = useCalendarPreferences();
+  // Only a 24-hour time fits a tile at the larger size.
+  const tileVariant = value && uses24HourClock ? 'title' : 'heading';
   const unsetColor = isInvalid ? 'dangerText' : 'actionBackground';
 
   return (
@@ -56,7 +61,8 @@ export function TimeField({
         </View>
       )}
       <Typography
-        variant={icon ? 'heading' : 'label'}
+        variant={icon ? tileVariant : 'label'}
+        style={icon && styles.tileValue}
         color={value ? 'primaryText' : unsetColor}
         isCompact={!icon}
       >
@@ -68,7 +74,8 @@ export function TimeField({
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.md, borderWidth: 1, borderRadius: RADIUS.control },
-  tile: { gap: 2, paddingVertical: SPACING.md },
+  tile: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  tileValue: { lineHeight: TYPE_SCALE.title.lineHeight },
   // The minimum width keeps adjacent tiles equal until their text needs more.
   label: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: 96 },
 });

@@ -71,6 +71,6 @@ test('no history leaves a card without a chart or an instruction', () =>
     const filledCards = screen
       .UNSAFE_getAllByType(Card)
       .map((card) => within(card))
-      .filter((card) => card.queryAllByRole('img').length > 0 || card.queryByText(/^Log /));
+      .filter((card) => card.queryAllByRole('img').length > 0 || card.queryByText(/^(Log|Needs) /));
     expect(filledCards).toHaveLength(7);
   }));

@@ -66,7 +66,11 @@ export function MonthPicker({
       />
       <ButtonRow
         secondary={{ label: 'Cancel', onPress: () => closeWith(null) }}
-        primary={{ label: 'This month', onPress: () => closeWith(getMonthStart(today)) }}
+        primary={{
+          label: 'This month',
+          variant: 'secondary',
+          onPress: () => closeWith(getMonthStart(today)),
+        }}
       />
     </ModalContainer>
   );

@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,10 +10,12 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/lib/constants/layout';
 import type { CalendarDate } from '@/lib/domain/calendarDate';
+import type { CheckIn } from '@/lib/domain/checkIn';
 import { groupCheckInsByPeriod, type HistoryGroup } from '@/lib/domain/historyGroups';
 import { useCheckInDeletion } from '@/lib/hooks/useCheckInDeletion';
 import { useCheckInPages } from '@/lib/hooks/useCheckInPages';
 import { useCalendarPreferences, useToday } from '@/lib/hooks/useClock';
+import { useColors } from '@/lib/hooks/useColors';
 import { formatMonthAndYear } from '@/lib/utils/dateFormat';
 import { openCheckInForm } from '@/lib/utils/navigation';
 
@@ -29,10 +32,13 @@ export function CheckInList({
 }: {
   latestMissedDate: CalendarDate | null;
 }): ReactElement {
+  const colors = useColors();
   const today = useToday();
   const { firstWeekdayIndex } = useCalendarPreferences();
   const deleteWithConfirmation = useCheckInDeletion();
   const pages = useCheckInPages();
+  const listRef = useRef<SectionList<CheckIn, { key: string }>>(null);
+  useScrollToTop(listRef);
 
   const sections = useMemo(
     () =>
@@ -52,10 +58,11 @@ export function CheckInList({
 
   return (
     <SectionList
+      ref={listRef}
       testID="check-in list"
       sections={sections}
       keyExtractor={(checkIn) => checkIn.date}
-      stickySectionHeadersEnabled={false}
+      stickySectionHeadersEnabled
       initialNumToRender={14}
       windowSize={7}
       onEndReached={pages.isFetchNextPageError ? undefined : loadNextPage}
@@ -72,7 +79,7 @@ export function CheckInList({
         )
       }
       renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
+        <View style={[styles.sectionHeader, { backgroundColor: colors.screenBackground }]}>
           <SectionLabel label={section.key} />
         </View>
       )}
@@ -100,7 +107,7 @@ export function CheckInList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  missedDay: { marginBottom: -SPACING.md, paddingHorizontal: SPACING.xs },
-  sectionHeader: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  missedDay: { marginBottom: -SPACING.xs, paddingHorizontal: SPACING.xs },
+  sectionHeader: { paddingVertical: SPACING.sm },
   pageError: { gap: SPACING.md, paddingTop: SPACING.lg },
 });

@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.card,
   },
   lastRow: {
+    marginBottom: SPACING.sm,
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,

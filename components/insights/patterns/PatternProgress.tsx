@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sum } from 'simple-statistics';
 
+import { AxisLabel } from '@/components/ui/AxisLabel';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/lib/constants/layout';
 import { MIN_GROUP_DAY_COUNT, type InsufficientComparison } from '@/lib/domain/insights/comparison';
 import { formatCount } from '@/lib/utils/numberFormat';
 
-import { AxisLabel } from '@/components/ui/AxisLabel';
 import type { PatternContent } from './patternContent';
 
 interface PatternProgressProps {
@@ -16,20 +15,15 @@ interface PatternProgressProps {
   content: PatternContent;
 }
 
-/** Returns "2 more days without it" or "5 more days: 3 with it and 2 without it". */
+/** Returns "2 more days with morning light", with a clause for each incomplete group. */
 function describeMissingDays(groups: { condition: string; dayCount: number }[]): string {
-  const incompleteGroups = groups
-    .map(({ condition, dayCount }) => ({ condition, missingCount: MIN_GROUP_DAY_COUNT - dayCount }))
-    .filter(({ missingCount }) => missingCount > 0);
-  const totalCount = sum(incompleteGroups.map(({ missingCount }) => missingCount));
-  const total = formatCount(totalCount, 'more day');
-
-  const [firstGroup, secondGroup] = incompleteGroups;
-  if (!secondGroup) return `${total} ${firstGroup?.condition}`;
-  const clauses = incompleteGroups.map(
-    ({ condition, missingCount }) => `${missingCount} ${condition}`,
-  );
-  return `${total}: ${clauses.join(' and ')}`;
+  return groups
+    .filter(({ dayCount }) => dayCount < MIN_GROUP_DAY_COUNT)
+    .map(
+      ({ condition, dayCount }) =>
+        `${formatCount(MIN_GROUP_DAY_COUNT - dayCount, 'more day')} ${condition}`,
+    )
+    .join(' and ');
 }
 
 /** Says what a comparison still needs, and shows how far each of its groups is. */
@@ -43,8 +37,8 @@ export function PatternProgress({ comparison, content }: PatternProgressProps): 
       <View style={styles.text}>
         <Typography>{content.question}</Typography>
         <Typography variant="detail" color="secondaryText">
-          Log {content.input} in Standard mode on {describeMissingDays(groups)}.
-          {content.nextDayCheckIn && ` Add ${content.nextDayCheckIn} the day after.`}
+          Needs {describeMissingDays(groups)}, logged in Standard mode
+          {content.nextDayCheckIn && ` and followed by ${content.nextDayCheckIn} the next day`}.
         </Typography>
       </View>
       <View style={styles.groups}>

@@ -6,7 +6,7 @@ import { RATING_MEASURE, SLEEP_MEASURE, type Measure } from '../measures';
 
 interface GroupContent {
   label: string;
-  /** Completes "on 2 more days …". */
+  /** Completes "2 more days …". */
   condition: string;
 }
 
@@ -18,8 +18,6 @@ export interface PatternContent {
   measure: Measure;
   /** What the card answers once it has enough days. */
   question: string;
-  /** Completes "Log … in Standard mode". */
-  input: string;
   /** The subject of "… tends to go with". */
   habit: string;
   withHabit: GroupContent;
@@ -38,13 +36,12 @@ export function getPatternContent(
   const caffeineContent = {
     tone: 'sleep',
     barColor: 'sleepFill',
-    input: 'caffeine',
     habit: `Caffeine after ${caffeineCutoffText}`,
     withHabit: {
       label: `After ${caffeineCutoffText}`,
-      condition: `with a drink after ${caffeineCutoffText}`,
+      condition: `with caffeine after ${caffeineCutoffText}`,
     },
-    withoutHabit: { label: 'Earlier or none', condition: 'with no late drink' },
+    withoutHabit: { label: 'Earlier or none', condition: 'with no late caffeine' },
   } as const;
 
   switch (patternId) {
@@ -78,10 +75,9 @@ export function getPatternContent(
         barColor: 'energyFill',
         measure: RATING_MEASURE,
         question: 'Does early daylight go with energy?',
-        input: 'morning light',
         habit: 'Morning light',
-        withHabit: { label: 'With light', condition: 'with it' },
-        withoutHabit: { label: 'Without', condition: 'without it' },
+        withHabit: { label: 'With light', condition: 'with morning light' },
+        withoutHabit: { label: 'Without', condition: 'with no morning light' },
         outcome: 'morning energy',
         comparatives: { positive: 'more', negative: 'less' },
       };
@@ -93,15 +89,14 @@ export function getPatternContent(
         barColor: 'actionBackground',
         measure: RATING_MEASURE,
         question: 'Do active days go with a better mood?',
-        input: 'exercise',
         habit: `Exercising ${MIN_EXERCISE_MINUTES} minutes or more`,
         withHabit: {
           label: `${MIN_EXERCISE_MINUTES} min or more`,
-          condition: `with ${MIN_EXERCISE_MINUTES} minutes or more`,
+          condition: `with at least ${MIN_EXERCISE_MINUTES} minutes of exercise`,
         },
         withoutHabit: {
           label: 'Less or none',
-          condition: `with under ${MIN_EXERCISE_MINUTES} minutes`,
+          condition: `with little or no exercise`,
         },
         outcome: 'mood',
         comparatives: { positive: 'higher', negative: 'lower' },

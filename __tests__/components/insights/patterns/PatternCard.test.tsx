@@ -92,25 +92,30 @@ test('shows "Example" in place of the evidence label', async () => {
 });
 
 test.each([
-  ['exercise', 1, 9, 'Log exercise in Standard mode on 2 more days with 20 minutes or more.'],
-  ['morningLight', 9, 2, 'Log morning light in Standard mode on 1 more day without it.'],
+  [
+    'exercise',
+    1,
+    9,
+    'Needs 2 more days with at least 20 minutes of exercise, logged in Standard mode.',
+  ],
+  ['morningLight', 9, 2, 'Needs 1 more day with no morning light, logged in Standard mode.'],
   [
     'morningLight',
     0,
     1,
-    'Log morning light in Standard mode on 5 more days: 3 with it and 2 without it.',
+    'Needs 3 more days with morning light and 2 more days with no morning light, logged in Standard mode.',
   ],
   [
     'caffeineSleep',
     3,
     2,
-    'Log caffeine in Standard mode on 1 more day with no late drink. Add a check-in the day after.',
+    'Needs 1 more day with no late caffeine, logged in Standard mode and followed by a check-in the next day.',
   ],
   [
     'caffeineSleepQuality',
     2,
     3,
-    'Log caffeine in Standard mode on 1 more day with a drink after 14:00. Add a Deep check-in the day after.',
+    'Needs 1 more day with caffeine after 14:00, logged in Standard mode and followed by a Deep check-in the next day.',
   ],
 ] as const)(
   'says what %s needs after %i and %i days',
