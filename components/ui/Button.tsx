@@ -24,7 +24,7 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   isDisabled?: boolean;
-  /** Limits font scaling, for a button in a fixed footer. */
+  /** Limits font scaling, for a button in a footer or a dialog. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }

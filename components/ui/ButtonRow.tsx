@@ -20,8 +20,10 @@ export function ButtonRow({
 }: ButtonRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      {secondary && <Button variant="secondary" {...secondary} style={styles.secondary} />}
-      <Button {...primary} style={{ flexGrow: primaryFlexGrow }} />
+      {secondary && (
+        <Button isCompact variant="secondary" {...secondary} style={styles.secondary} />
+      )}
+      <Button isCompact {...primary} style={{ flexGrow: primaryFlexGrow }} />
     </View>
   );
 }

@@ -17,11 +17,7 @@ export function FormFooter({ primary, secondary }: FormFooterProps): ReactElemen
     <View>
       <Divider />
       <View style={styles.buttons}>
-        <ButtonRow
-          primary={{ ...primary, isCompact: true }}
-          secondary={{ ...secondary, isCompact: true }}
-          primaryFlexGrow={5}
-        />
+        <ButtonRow primary={primary} secondary={secondary} primaryFlexGrow={5} />
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from '@/lib/domain/calendarDate';
+import { REMINDER_GROUP_ID } from '@/lib/notifications/reminderScheduler';
 
 import { createSampleId, generateCheckIns } from './generateCheckIns';
 import { INSIGHT_SCENARIOS } from './insightScenarios';
@@ -12,7 +13,12 @@ function createEstablishedSeed(today: CalendarDate, count: number, gapRate: numb
     chronotypeResults: [
       { id: createSampleId(1), type: 'bear', answers: [1, 1, 0, 1, 2], takenAt: timestamp },
     ],
-    settings: { celebratedAt: timestamp, lastExportedAt: timestamp, reminderEnabled: true },
+    settings: {
+      celebratedAt: timestamp,
+      lastExportedAt: timestamp,
+      reminderEnabled: true,
+      notificationId: REMINDER_GROUP_ID,
+    },
   };
 }
 

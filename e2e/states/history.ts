@@ -61,7 +61,7 @@ export const HISTORY_STATES: ScreenState[] = [
   },
   {
     name: 'history-page-error',
-    url: '/history?scenario=sixty-days',
+    url: '/history?scenario=one-year',
     prepare: scrollToFailingPage,
     expectedText: 'Could not load older',
   },
