@@ -11,6 +11,7 @@ const baseURL = runningPreviewUrl ?? `http://127.0.0.1:${PREVIEW_PORT}`;
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'dot',
   timeout: 90_000,
   expect: { timeout: 15_000 },

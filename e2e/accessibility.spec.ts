@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { SCREEN_STATES } from './states';
-import { findClippedTexts, findSmallTargets } from './support/layoutChecks';
 import { applyFontScale } from './support/fontScale';
+import { findClippedTexts, findSmallTargets } from './support/layoutChecks';
 import { openScreenState } from './support/screenState';
 import { expect, test } from './support/test';
 

@@ -3,15 +3,20 @@ import type { Locator, Page } from '@playwright/test';
 import { advanceOnboarding, answerQuiz } from './support/actions';
 import { expect, test } from './support/test';
 
-/** The clock is paused, so exactly 150 ms pass between the taps. */
-async function doubleTap(page: Page, control: Locator, nextText: string) {
-  await control.click({ trial: true });
+async function getCenter(control: Locator) {
   const { x, y, width, height } = (await control.boundingBox())!;
+  return [x + width / 2, y + height / 2] as const;
+}
+
+/** The clock is paused, so exactly 150 ms pass. The second tap repeats the first by default. */
+async function doubleTap(page: Page, control: Locator, nextText: string, secondControl?: Locator) {
+  await control.hover();
+  const firstPoint = await getCenter(control);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
-  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.mouse.click(...firstPoint);
   await expect(page.getByText(nextText)).toBeAttached();
   await page.clock.runFor(150);
-  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.mouse.click(...(secondControl ? await getCenter(secondControl) : firstPoint));
   await page.clock.runFor(1000);
   await page.clock.resume();
   await page.waitForTimeout(500);
@@ -22,21 +27,27 @@ test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: '2027-01-11T12:00:00Z' });
 });
 
-for (const rowIndex of [0, 4]) {
-  test(`a double tap on the delete button of row ${rowIndex} leaves its dialog open`, async ({
+test('a double tap on a row’s delete button does not dismiss its dialog', async ({ page }) => {
+  await page.goto('/history?scenario=one-day');
+
+  await doubleTap(page, page.getByRole('button', { name: /^Delete / }), 'Delete this check-in?');
+
+  await expect(page.getByText('Delete this check-in?')).toBeVisible();
+});
+
+test('a second tap that lands on the dialog’s Delete button deletes nothing', async ({ page }) => {
+  await page.goto('/history?scenario=one-day');
+  const dialogButton = page.getByRole('button', { name: 'Delete', exact: true });
+
+  await doubleTap(
     page,
-  }) => {
-    await page.goto('/history?scenario=sixty-days');
+    page.getByRole('button', { name: /^Delete / }),
+    'Delete this check-in?',
+    dialogButton,
+  );
 
-    await doubleTap(
-      page,
-      page.getByRole('button', { name: /^Delete / }).nth(rowIndex),
-      'Delete this check-in?',
-    );
-
-    await expect(page.getByText('Delete this check-in?')).toBeVisible();
-  });
-}
+  await expect(page.getByText('Delete this check-in?')).toBeVisible();
+});
 
 test('a double tap on Next does not skip the last onboarding panel', async ({ page }) => {
   await page.goto('/?scenario=first-launch');

@@ -4,10 +4,10 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 const GUARD_DURATION_MS = 400;
 
 /**
- * Ignores touches briefly after it mounts, so that the second half of a double tap cannot press a
+ * Covers its children briefly after it mounts, so that the second half of a double tap cannot press a
  * control that has just appeared under the finger.
  */
-export function TapGuard({ style, ...viewProps }: ViewProps): ReactElement {
+export function TapGuard({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const [isGuarded, setIsGuarded] = useState(true);
 
   useEffect(() => {
@@ -15,10 +15,12 @@ export function TapGuard({ style, ...viewProps }: ViewProps): ReactElement {
     return () => clearTimeout(timer);
   }, []);
 
-  return <View style={[style, isGuarded ? styles.guarded : styles.unguarded]} {...viewProps} />;
+  return (
+    <View style={[styles.container, style]}>
+      {children}
+      {isGuarded && <View testID="tap guard" collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({
-  guarded: { pointerEvents: 'box-only' },
-  unguarded: { pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
