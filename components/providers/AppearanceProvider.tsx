@@ -1,29 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
-import { use, useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 
-import { AppearanceContext, useColors, useResolvedColorScheme } from '@/lib/hooks/useColors';
+import { PALETTES } from '@/lib/constants/colors';
+import { ColorSchemeContext } from '@/lib/hooks/useColors';
 import { useSettingsQuery } from '@/lib/hooks/useSettings';
 import { useServices } from '@/lib/services/ServicesContext';
 
-function SystemSurfaces(): ReactElement {
+export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
   const { applyNativeAppearance } = useServices();
-  const appearance = use(AppearanceContext);
-  const colorScheme = useResolvedColorScheme();
-  const { screenBackground } = useColors();
+  const appearance = useSettingsQuery().data?.appearance ?? 'system';
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = appearance === 'system' ? systemScheme : appearance;
 
   useEffect(() => {
-    applyNativeAppearance(appearance, screenBackground);
-  }, [appearance, applyNativeAppearance, screenBackground]);
+    applyNativeAppearance(appearance, PALETTES[colorScheme].screenBackground);
+  }, [appearance, applyNativeAppearance, colorScheme]);
 
-  return <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />;
-}
-
-export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
-  const { data: settings } = useSettingsQuery();
   return (
-    <AppearanceContext value={settings?.appearance ?? 'system'}>
-      <SystemSurfaces />
+    <ColorSchemeContext value={colorScheme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       {children}
-    </AppearanceContext>
+    </ColorSchemeContext>
   );
 }

@@ -1,16 +1,15 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 
 import { PALETTES, type Colors, type ColorScheme } from '@/lib/constants/colors';
-import type { AppearanceSetting } from '@/lib/domain/settings';
 
-/** The default applies while the settings are unreadable. */
-export const AppearanceContext = createContext<AppearanceSetting>('system');
+/** The default, the system's scheme at launch, serves the crash screen, which has no provider. */
+export const ColorSchemeContext = createContext<ColorScheme>(
+  Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+);
 
 export function useResolvedColorScheme(): ColorScheme {
-  const appearance = use(AppearanceContext);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return appearance === 'system' ? systemScheme : appearance;
+  return use(ColorSchemeContext);
 }
 
 export function useColors(): Colors {
