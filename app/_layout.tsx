@@ -5,8 +5,8 @@ import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { AppearanceProvider } from '@/components/providers/AppearanceProvider';
 import { ClockProvider } from '@/components/providers/ClockProvider';
 import { ConfirmationHost } from '@/components/providers/ConfirmationHost';
-import { StorageProvider } from '@/components/providers/StorageProvider';
 import { MotionProvider } from '@/components/providers/MotionProvider';
+import { StorageProvider } from '@/components/providers/StorageProvider';
 import { ToastHost } from '@/components/providers/ToastHost';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';

@@ -1,10 +1,9 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
-
 import { DaycrestApp } from '@/components/navigation/DaycrestApp';
 import { createDeviceServices } from '@/lib/services/device/createDeviceServices';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { filterKnownWarnings } from './knownWarnings';

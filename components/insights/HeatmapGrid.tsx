@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { AxisLabel } from '@/components/ui/AxisLabel';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/lib/constants/layout';
 import { RATING_RANGE } from '@/lib/domain/checkIn';
@@ -12,7 +13,6 @@ import { useElementWidth } from '@/lib/hooks/useElementWidth';
 import { formatWeekday } from '@/lib/utils/dateFormat';
 import { getLevelColors } from '@/lib/utils/levelColors';
 
-import { AxisLabel } from '@/components/ui/AxisLabel';
 import { DAYPART_LABELS } from './daypartLabels';
 
 const HEADER_HEIGHT = 22;

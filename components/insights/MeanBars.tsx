@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
+import { Chart } from '@/components/ui/Chart';
 import { Typography } from '@/components/ui/Typography';
 import type { ColorName } from '@/lib/constants/colors';
 import { SPACING } from '@/lib/constants/layout';
 import { useColors } from '@/lib/hooks/useColors';
 
-import { Chart } from '@/components/ui/Chart';
 import type { Measure } from './measures';
 
 const BAR_HEIGHT = 10;

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Rect } from 'react-native-svg';
 
+import { AxisLabel } from '@/components/ui/AxisLabel';
+import { Chart } from '@/components/ui/Chart';
 import { RADIUS, SPACING } from '@/lib/constants/layout';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toClockTime } from '@/lib/domain/clockTime';
 import type { PeakWindow } from '@/lib/domain/insights/peakEnergy';
@@ -10,8 +12,6 @@ import { useColors } from '@/lib/hooks/useColors';
 import { useTimeFormat } from '@/lib/hooks/useTimeFormat';
 import { createLinearScale } from '@/lib/utils/linearScale';
 
-import { AxisLabel } from '@/components/ui/AxisLabel';
-import { Chart } from '@/components/ui/Chart';
 import { createTimeAxis } from './timeAxis';
 
 const CHART_HEIGHT = 52;

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Rect } from 'react-native-svg';
 
+import { AxisLabel } from '@/components/ui/AxisLabel';
+import { Chart } from '@/components/ui/Chart';
 import { SPACING } from '@/lib/constants/layout';
 import { toClockTime } from '@/lib/domain/clockTime';
 import type { ConsistencyScore } from '@/lib/domain/insights/sleepConsistency';
@@ -9,8 +11,6 @@ import { useColors } from '@/lib/hooks/useColors';
 import { useTimeFormat } from '@/lib/hooks/useTimeFormat';
 import { createLinearScale } from '@/lib/utils/linearScale';
 
-import { AxisLabel } from '@/components/ui/AxisLabel';
-import { Chart } from '@/components/ui/Chart';
 import { createTimeAxis } from './timeAxis';
 
 const TICK_COUNT = 3;

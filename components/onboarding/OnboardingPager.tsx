@@ -9,8 +9,8 @@ import { Typography } from '@/components/ui/Typography';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/constants/layout';
 import { ReduceMotionContext } from '@/lib/hooks/useMotion';
 
-import { PageIndicator } from './PageIndicator';
 import { ONBOARDING_PANELS } from './onboardingPanels';
+import { PageIndicator } from './PageIndicator';
 
 interface OnboardingPagerProps {
   onTakeQuiz: () => void;

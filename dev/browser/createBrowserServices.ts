@@ -1,16 +1,15 @@
-import { randomUUID } from 'expo-crypto';
-
 import { SCHEMA_VERSION } from '@/lib/database/migrations';
 import { openSqliteConnection } from '@/lib/services/device/sqliteConnection';
 import type { Services } from '@/lib/services/services';
+import { randomUUID } from 'expo-crypto';
 
-import { BrokenPicker, FakePicker } from '../fakes/FakePicker';
-import { FakeReminderScheduler } from '../fakes/FakeReminderScheduler';
-import { interceptStatements } from '../fakes/interceptStatements';
 import { browserClock } from './browserClock';
 import { browserFileService } from './browserFileService';
 import { applyStatementFaults } from './previewFaults';
 import { createScenarioOpener } from './scenarioConnection';
+import { BrokenPicker, FakePicker } from '../fakes/FakePicker';
+import { FakeReminderScheduler } from '../fakes/FakeReminderScheduler';
+import { interceptStatements } from '../fakes/interceptStatements';
 
 /** `?scenario=NAME` replaces the persistent database with an in-memory one that holds sample data. */
 export function createBrowserServices(): Services {

@@ -1,11 +1,10 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import type { SqlConnection } from '@/lib/database/connection';
 import { toLocalDateTime } from '@/lib/domain/localDateTime';
+import { openDatabaseAsync } from 'expo-sqlite';
 
+import { browserClock } from './browserClock';
 import { SCENARIOS } from '../sample-data/scenarios';
 import { seedDatabase } from '../sample-data/seedDatabase';
-import { browserClock } from './browserClock';
 
 async function openScenarioDatabase(scenarioName: string): Promise<SqlConnection> {
   const createSeed = SCENARIOS[scenarioName];

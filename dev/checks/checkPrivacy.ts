@@ -7,10 +7,10 @@ import { after, before, describe, test } from 'node:test';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { MAVEN_PERMISSIONS } from '../../plugins/mavenPermissions';
 import { findLibraryManifests } from './libraryManifests';
 import { mergePermissions } from './manifestPermissions';
 import { prebuildProject } from './prebuildProject';
+import { MAVEN_PERMISSIONS } from '../../plugins/mavenPermissions';
 
 const projectDirectory = mkdtempSync(join(tmpdir(), 'daycrest-prebuild-'));
 

@@ -1,11 +1,10 @@
-import { useState, type ReactElement } from 'react';
-
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
 import { isCalendarDate } from '@/lib/domain/calendarDate';
 import { isClockTime } from '@/lib/domain/clockTime';
 import type { PickerProps, PickerRequest } from '@/lib/services/services';
+import { useState, type ReactElement } from 'react';
 
 function parseValue(request: PickerRequest, text: string): string | null {
   if (request.mode === 'time') {

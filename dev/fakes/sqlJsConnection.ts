@@ -1,6 +1,5 @@
-import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
-
 import type { SqlConnection, SqlValue } from '@/lib/database/connection';
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 /** Opens an in-memory database on real SQLite, from the bytes of a database file if given. */
 export async function openSqlJsDatabase(fileBytes?: Uint8Array): Promise<SqlJsDatabase> {

@@ -1,9 +1,9 @@
 import type { Comparison } from '@/lib/domain/insights/comparison';
 import { computePattern, DEFAULT_CAFFEINE_CUTOFF_TIME } from '@/lib/domain/insights/patterns';
 
-import { createRandomSource } from '../sample-data/random';
 import type { Experiment } from './experiments';
 import { simulateUser } from './userModel';
+import { createRandomSource } from '../sample-data/random';
 
 interface Rates {
   /** The share of users with enough days in both groups. The other rates are shares of these. */

@@ -1,5 +1,3 @@
-import { probit } from 'simple-statistics';
-
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -9,6 +7,7 @@ import {
 import type { CheckIn } from '@/lib/domain/checkIn';
 import { toClockTime, toMinutes, type ClockTime } from '@/lib/domain/clockTime';
 import { isWeekend } from '@/lib/domain/insights/weekend';
+import { probit } from 'simple-statistics';
 
 import { generateCheckIns, toRating } from '../sample-data/generateCheckIns';
 import type { RandomSource } from '../sample-data/random';

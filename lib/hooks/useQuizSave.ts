@@ -1,17 +1,17 @@
+import { NOTIFICATIONS_OFF_MESSAGE } from '@/lib/constants/labels';
 import { insertChronotypeResult } from '@/lib/database/chronotypeResults';
 import { computeChronotype } from '@/lib/domain/chronotypeQuiz';
 import { getChronotypeSchedule } from '@/lib/domain/chronotypeSchedule';
 import type { ClockTime } from '@/lib/domain/clockTime';
 import { useServices } from '@/lib/services/ServicesContext';
-import { NOTIFICATIONS_OFF_MESSAGE } from '@/lib/constants/labels';
 
 import { useConfirmation } from './useConfirmation';
 import { useDatabaseWrite } from './useDatabaseWrite';
 import { useReminderControls } from './useReminderControls';
+import { useSettings } from './useSettings';
 import { useSubmission, type Submission } from './useSubmission';
 import { useTimeFormat } from './useTimeFormat';
 import { useToast } from './useToast';
-import { useSettings } from './useSettings';
 
 /** Saves the submitted answers, then offers the chronotype's reminder time. */
 export function useQuizSave(): Submission<number[]> {

@@ -1,4 +1,5 @@
 import type { Metric } from '@/lib/domain/metrics';
+
 import {
   formatAverageRating,
   formatHours,

@@ -11,8 +11,8 @@ import { clampMonth, getMonthBounds, type CalendarMonth } from '@/lib/domain/cal
 import type { Metric } from '@/lib/domain/metrics';
 import { useToday } from '@/lib/hooks/useClock';
 import { useMonthCheckIns } from '@/lib/hooks/useMonthCheckIns';
-
 import { METRIC_LABELS } from '@/lib/utils/metricFormat';
+
 import { MonthGrid } from './MonthGrid';
 import { MonthNavigation } from './MonthNavigation';
 import { MonthStatistics } from './MonthStatistics';

@@ -7,9 +7,9 @@ import { isSelectableDate } from '@/lib/domain/checkInDates';
 import type { Metric } from '@/lib/domain/metrics';
 import { useToday } from '@/lib/hooks/useClock';
 import { formatCalendarDate } from '@/lib/utils/dateFormat';
+import { formatSpokenMetricValue, METRIC_LABELS } from '@/lib/utils/metricFormat';
 import { openCheckInForm } from '@/lib/utils/navigation';
 
-import { formatSpokenMetricValue, METRIC_LABELS } from '@/lib/utils/metricFormat';
 import { DayTile } from './DayTile';
 
 interface DayCellProps {

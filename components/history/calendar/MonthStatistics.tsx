@@ -5,7 +5,6 @@ import { StatisticRow } from '@/components/ui/StatisticRow';
 import type { CheckIn } from '@/lib/domain/checkIn';
 import { computeMetricAverage, type Metric } from '@/lib/domain/metrics';
 import type { Statistic } from '@/lib/utils/checkInStatistics';
-
 import {
   formatMetricAverage,
   formatSpokenMetricValue,

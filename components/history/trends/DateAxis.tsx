@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AxisLabel } from '@/components/ui/AxisLabel';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { DAYS_PER_WEEK, listDatesEndingOn } from '@/lib/domain/calendarDate';
 import type { TrendPeriod } from '@/lib/domain/trendPeriod';
 import { useToday } from '@/lib/hooks/useClock';
 import { formatRelativeDate, formatShortDate, formatWeekday } from '@/lib/utils/dateFormat';
 
-import { AxisLabel } from '@/components/ui/AxisLabel';
 import { PLOT_HORIZONTAL_INSET } from './trendGeometry';
 
 /** Labels each day of a one-week period, and the first and last day of a longer one. */

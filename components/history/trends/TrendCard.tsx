@@ -8,8 +8,8 @@ import type { ColorName, Tone } from '@/lib/constants/colors';
 import type { Metric } from '@/lib/domain/metrics';
 import type { TrendPeriod } from '@/lib/domain/trendPeriod';
 import type { TrendSeries } from '@/lib/domain/trendSeries';
-
 import { formatMetricAverage, METRIC_LABELS } from '@/lib/utils/metricFormat';
+
 import { TrendChart } from './TrendChart';
 
 const METRIC_STYLES: Record<Metric, { icon: IconName; tone: Tone; color: ColorName }> = {

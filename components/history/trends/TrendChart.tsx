@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { AxisLabel } from '@/components/ui/AxisLabel';
 import type { ColorName } from '@/lib/constants/colors';
 import { SPACING } from '@/lib/constants/layout';
 import type { TrendPeriod } from '@/lib/domain/trendPeriod';
@@ -10,7 +11,6 @@ import { useColors } from '@/lib/hooks/useColors';
 import { useElementWidth } from '@/lib/hooks/useElementWidth';
 import { formatHours } from '@/lib/utils/numberFormat';
 
-import { AxisLabel } from '@/components/ui/AxisLabel';
 import { DateAxis } from './DateAxis';
 import { computeTrendGeometry, PLOT_HEIGHT, PLOT_VERTICAL_INSET } from './trendGeometry';
 import { formatTrendSummary } from './trendSummary';

@@ -1,7 +1,6 @@
 import type { TrendSeries } from '@/lib/domain/trendSeries';
-import { formatCount } from '@/lib/utils/numberFormat';
-
 import { formatSpokenMetricValue, METRIC_LABELS } from '@/lib/utils/metricFormat';
+import { formatCount } from '@/lib/utils/numberFormat';
 
 /** Returns the sentences that a screen reader speaks in place of the chart. */
 export function formatTrendSummary(series: TrendSeries, dayCount: number): string {

@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useToast } from '@/lib/hooks/useToast';
 import { useCalendarPreferences } from '@/lib/hooks/useClock';
+import { useToast } from '@/lib/hooks/useToast';
 
 import type { PickerProps } from '../services';
 import { toNativePickerOptions, toPickerValue } from './pickerValues';
