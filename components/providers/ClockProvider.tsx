@@ -1,17 +1,11 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 
-import { toLocalDateTime, type LocalDateTime } from '@/lib/domain/localDateTime';
 import { CalendarPreferencesContext, TimeOfDayContext, TodayContext } from '@/lib/hooks/useClock';
 import { useForegroundListener } from '@/lib/hooks/useForegroundListener';
-import type { CalendarPreferences, Clock } from '@/lib/services/services';
+import { readClock } from '@/lib/services/readClock';
 import { useServices } from '@/lib/services/ServicesContext';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
-
-function readClock(clock: Clock): LocalDateTime & CalendarPreferences {
-  const preferences = clock.getCalendarPreferences();
-  return { ...preferences, ...toLocalDateTime(clock.getInstant(), preferences.timeZone) };
-}
 
 /** Reads the clock at the start of every minute and on each return to the foreground. */
 export function ClockProvider({ children }: PropsWithChildren): ReactElement {

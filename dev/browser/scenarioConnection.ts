@@ -1,5 +1,5 @@
 import type { SqlConnection } from '@/lib/database/connection';
-import { toLocalDateTime } from '@/lib/domain/localDateTime';
+import { readClock } from '@/lib/services/readClock';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { browserClock } from './browserClock';
@@ -13,12 +13,8 @@ async function openScenarioDatabase(scenarioName: string): Promise<SqlConnection
       `scenario "${scenarioName}" is not one of ${Object.keys(SCENARIOS).join(', ')}`,
     );
   }
-  const { timeZone } = browserClock.getCalendarPreferences();
   const connection = await openDatabaseAsync(':memory:');
-  await seedDatabase(
-    connection,
-    createSeed(toLocalDateTime(browserClock.getInstant(), timeZone).date),
-  );
+  await seedDatabase(connection, createSeed(readClock(browserClock).date));
   return {
     execAsync: (sql) => connection.execAsync(sql),
     runAsync: (sql, parameters) => connection.runAsync(sql, parameters),

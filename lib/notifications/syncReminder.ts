@@ -4,7 +4,7 @@ import type { Database } from '@/lib/database/database';
 import { readSettings, writeSettings } from '@/lib/database/settings';
 import type { CalendarDate } from '@/lib/domain/calendarDate';
 import type { ClockTime } from '@/lib/domain/clockTime';
-import { toLocalDateTime } from '@/lib/domain/localDateTime';
+import { readClock } from '@/lib/services/readClock';
 import type { Clock } from '@/lib/services/services';
 
 import { REMINDER_GROUP_ID, type ReminderScheduler } from './reminderScheduler';
@@ -35,7 +35,7 @@ export async function syncReminder(
   scheduler: ReminderScheduler,
   clock: Clock,
 ): Promise<SyncOutcome> {
-  const today = toLocalDateTime(clock.getInstant(), clock.getCalendarPreferences().timeZone).date;
+  const today = readClock(clock).date;
   const { isEnabled, time, isTodaySaved } = await database.read((connection) =>
     readReminderInputs(connection, today),
   );
