@@ -31,7 +31,7 @@ export function createDateArbitrary(startDate: string, dayCount: number) {
 export const dateArbitrary = createDateArbitrary('2020-01-01', 15 * 365);
 export const clockTimeArbitrary = fc.nat(1439).map(toClockTime);
 
-const ratingArbitrary = fc.integer({ min: 1, max: 5 });
+export const ratingArbitrary = fc.integer({ min: 1, max: 5 });
 
 const noteArbitrary = fc.string({
   unit: fc.constantFrom(

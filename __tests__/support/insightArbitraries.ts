@@ -2,14 +2,13 @@ import * as fc from 'fast-check';
 
 import { addDays } from '@/lib/domain/calendarDate';
 import type { CheckIn } from '@/lib/domain/checkIn';
-import { toClockTime } from '@/lib/domain/clockTime';
 
+import { clockTimeArbitrary, ratingArbitrary } from './arbitraries';
 import { createCheckIn } from './checkIns';
 import { END_DATE } from './insightData';
 
-const ratingArbitrary = fc.integer({ min: 1, max: 5 });
 const timeArbitrary = fc.oneof(
-  fc.integer({ min: 0, max: 1439 }).map(toClockTime),
+  clockTimeArbitrary,
   fc.constantFrom('23:59', '00:00', '03:59', '04:00'),
 );
 

@@ -1,7 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { fillQuickFields, pressButton, pressRadio, rateQuickFields } from '../support/actions';
 import type { ScreenState } from '../support/screenState';
 
 const FORM_URL = '/check-in?scenario=locked';
+
+async function saveQuickCheckIn(page: Page, bedTime?: string) {
+  await fillQuickFields(page, bedTime);
+  await pressButton(page, 'Save');
+}
 
 export const CHECK_IN_STATES: ScreenState[] = [
   { name: 'check-in-new', url: FORM_URL, expectedText: 'Same as last time' },
@@ -54,29 +61,20 @@ export const CHECK_IN_STATES: ScreenState[] = [
   {
     name: 'check-in-sleep-warning',
     url: FORM_URL,
-    async prepare(page) {
-      await fillQuickFields(page, '08:00', '07:00');
-      await pressButton(page, 'Save');
-    },
+    prepare: (page) => saveQuickCheckIn(page, '08:00'),
     expectedText: 'Save anyway',
   },
   {
     name: 'check-in-saved',
     url: FORM_URL,
-    async prepare(page) {
-      await fillQuickFields(page);
-      await pressButton(page, 'Save');
-    },
+    prepare: saveQuickCheckIn,
     expectedText: 'Checked in',
   },
   {
     name: 'check-in-save-error',
     url: FORM_URL,
     faults: { failingStatements: 'INSERT INTO check_ins' },
-    async prepare(page) {
-      await fillQuickFields(page);
-      await pressButton(page, 'Save');
-    },
+    prepare: saveQuickCheckIn,
     expectedText: 'Could not save, try again',
   },
   {

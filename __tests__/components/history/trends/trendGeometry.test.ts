@@ -2,20 +2,18 @@ import * as fc from 'fast-check';
 
 import { computeTrendGeometry, PLOT_HEIGHT } from '@/components/history/trends/trendGeometry';
 import { addDays } from '@/lib/domain/calendarDate';
-import { toClockTime } from '@/lib/domain/clockTime';
 import { METRICS } from '@/lib/domain/metrics';
 import { getTrendPeriod, TREND_DAY_COUNTS } from '@/lib/domain/trendPeriod';
 import { computeTrendSeries, type TrendSeries } from '@/lib/domain/trendSeries';
 
+import { clockTimeArbitrary, ratingArbitrary } from '../../../support/arbitraries';
 import { createCheckIn } from '../../../support/checkIns';
 
 const TODAY = '2026-06-03';
 
-const ratingArbitrary = fc.integer({ min: 1, max: 5 });
-const timeArbitrary = fc.nat(1439).map(toClockTime);
 const answersArbitrary = fc.record({
-  bedTime: timeArbitrary,
-  wakeTime: timeArbitrary,
+  bedTime: clockTimeArbitrary,
+  wakeTime: clockTimeArbitrary,
   energyMorning: ratingArbitrary,
   energyAfternoon: ratingArbitrary,
   energyEvening: ratingArbitrary,
