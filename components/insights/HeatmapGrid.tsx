@@ -5,13 +5,13 @@ import Svg, { Rect } from 'react-native-svg';
 import { AxisLabel } from '@/components/ui/AxisLabel';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/lib/constants/layout';
-import { RATING_RANGE } from '@/lib/domain/checkIn';
 import { DAYPARTS } from '@/lib/domain/insights/dayparts';
 import type { HeatmapColumn } from '@/lib/domain/insights/energyHeatmap';
 import { useColors } from '@/lib/hooks/useColors';
 import { useElementWidth } from '@/lib/hooks/useElementWidth';
 import { formatWeekday } from '@/lib/utils/dateFormat';
 import { getLevelColors } from '@/lib/utils/levelColors';
+import { formatSpokenRating } from '@/lib/utils/numberFormat';
 
 import { DAYPART_LABELS } from './daypartLabels';
 
@@ -24,7 +24,7 @@ const CELL_RADIUS = 8;
 const MIN_TWO_LETTER_COLUMN_WIDTH = 26;
 
 function describeEnergy(energy: number | null): string {
-  return energy === null ? 'no check-in' : `${energy} of ${RATING_RANGE.max}`;
+  return energy === null ? 'no check-in' : formatSpokenRating(energy);
 }
 
 /** The fills are one SVG. The digits lie over it as text, with each cell's spoken value. */

@@ -7,8 +7,7 @@ import { Typography } from '@/components/ui/Typography';
 import type { ColorName } from '@/lib/constants/colors';
 import { SPACING } from '@/lib/constants/layout';
 import { useColors } from '@/lib/hooks/useColors';
-
-import type { Measure } from './measures';
+import type { Measure } from '@/lib/utils/measures';
 
 const BAR_HEIGHT = 10;
 const MUTED_OPACITY = 0.45;

@@ -9,11 +9,11 @@ import type { Daypart } from '@/lib/domain/insights/dayparts';
 import type { PeakDaypart, PeakEnergyInsight, PeakWindow } from '@/lib/domain/insights/peakEnergy';
 import { useCalendarPreferences } from '@/lib/hooks/useClock';
 import { useTimeFormat } from '@/lib/hooks/useTimeFormat';
+import { RATING_MEASURE } from '@/lib/utils/measures';
 import { formatCount } from '@/lib/utils/numberFormat';
 
 import { DAYPART_LABELS } from './daypartLabels';
 import { MeanBars } from './MeanBars';
-import { RATING_MEASURE } from './measures';
 import { PeakWindowChart } from './PeakWindowChart';
 
 function describeMissingSamples(missingSampleCount: number): string {

@@ -1,9 +1,18 @@
 import type { CheckInMode } from '@/lib/domain/checkIn';
+import type { Metric } from '@/lib/domain/metrics';
 
 export const MODE_LABELS: Record<CheckInMode, string> = {
   quick: 'Quick',
   standard: 'Standard',
   deep: 'Deep',
+};
+
+export const METRIC_LABELS: Record<Metric, string> = {
+  sleep: 'Sleep',
+  energy: 'Energy',
+  mood: 'Mood',
+  focus: 'Focus',
+  stress: 'Stress',
 };
 
 /** The words for ratings 1 to 5. */

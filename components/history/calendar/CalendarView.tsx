@@ -6,12 +6,12 @@ import { LevelLegend } from '@/components/ui/LevelLegend';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Typography } from '@/components/ui/Typography';
+import { METRIC_LABELS } from '@/lib/constants/labels';
 import { getMonthStart, type CalendarDate } from '@/lib/domain/calendarDate';
 import { clampMonth, getMonthBounds, type CalendarMonth } from '@/lib/domain/calendarMonth';
 import type { Metric } from '@/lib/domain/metrics';
 import { useToday } from '@/lib/hooks/useClock';
 import { useMonthCheckIns } from '@/lib/hooks/useMonthCheckIns';
-import { METRIC_LABELS } from '@/lib/utils/metricFormat';
 
 import { MonthGrid } from './MonthGrid';
 import { MonthNavigation } from './MonthNavigation';

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
+import { METRIC_LABELS } from '@/lib/constants/labels';
 import type { CalendarDate } from '@/lib/domain/calendarDate';
 import { isSelectableDate } from '@/lib/domain/checkInDates';
 import type { Metric } from '@/lib/domain/metrics';
 import { useToday } from '@/lib/hooks/useClock';
 import { formatCalendarDate } from '@/lib/utils/dateFormat';
-import { formatSpokenMetricValue, METRIC_LABELS } from '@/lib/utils/metricFormat';
+import { getMeasure } from '@/lib/utils/measures';
 import { openCheckInForm } from '@/lib/utils/navigation';
 
 import { DayTile } from './DayTile';
@@ -38,7 +39,7 @@ export function DayCell({ date, metric, rating }: DayCellProps): ReactElement {
   const statusText =
     rating === null
       ? 'add a check-in'
-      : `${METRIC_LABELS[metric]} ${formatSpokenMetricValue(metric, rating)}`;
+      : `${METRIC_LABELS[metric]} ${getMeasure(metric).formatSpoken(rating)}`;
   return (
     <Touchable
       aria-label={`${dateText}, ${statusText}`}

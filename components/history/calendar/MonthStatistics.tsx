@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { StatisticRow } from '@/components/ui/StatisticRow';
+import { METRIC_LABELS } from '@/lib/constants/labels';
 import type { CheckIn } from '@/lib/domain/checkIn';
 import { computeMetricAverage, type Metric } from '@/lib/domain/metrics';
 import type { Statistic } from '@/lib/utils/checkInStatistics';
-import {
-  formatMetricAverage,
-  formatSpokenMetricValue,
-  METRIC_LABELS,
-} from '@/lib/utils/metricFormat';
+import { getMeasure } from '@/lib/utils/measures';
 
 function createAverageStatistic(checkIns: CheckIn[], metric: Metric): Statistic {
   const label = `Average ${METRIC_LABELS[metric].toLowerCase()}`;
@@ -17,8 +14,8 @@ function createAverageStatistic(checkIns: CheckIn[], metric: Metric): Statistic 
   if (average === null) return { label, value: '–', spokenValue: 'none' };
   return {
     label,
-    value: formatMetricAverage(metric, average),
-    spokenValue: formatSpokenMetricValue(metric, average),
+    value: getMeasure(metric).format(average),
+    spokenValue: getMeasure(metric).formatSpoken(average),
   };
 }
 

@@ -5,10 +5,11 @@ import { CardHeader } from '@/components/ui/CardHeader';
 import type { IconName } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import type { ColorName, Tone } from '@/lib/constants/colors';
+import { METRIC_LABELS } from '@/lib/constants/labels';
 import type { Metric } from '@/lib/domain/metrics';
 import type { TrendPeriod } from '@/lib/domain/trendPeriod';
 import type { TrendSeries } from '@/lib/domain/trendSeries';
-import { formatMetricAverage, METRIC_LABELS } from '@/lib/utils/metricFormat';
+import { getMeasure } from '@/lib/utils/measures';
 
 import { TrendChart } from './TrendChart';
 
@@ -37,7 +38,7 @@ export function TrendCard({ series, period }: TrendCardProps): ReactElement {
           <Typography variant="detail" color="secondaryText">
             average{' '}
             <Typography variant="detail" weight="semibold">
-              {formatMetricAverage(series.metric, series.periodAverage)}
+              {getMeasure(series.metric).format(series.periodAverage)}
             </Typography>
           </Typography>
         }

@@ -16,8 +16,6 @@ interface StrokeSizes {
 }
 
 interface TrendGeometry extends StrokeSizes {
-  /** Top to bottom, evenly spaced. */
-  tickValues: number[];
   gridPath: string;
   /** One very short stroke for each day. A round line cap draws it as a dot. */
   dotsPath: string;
@@ -31,14 +29,20 @@ function getStrokeSizes(dayCount: number): StrokeSizes {
   return { dotDiameter: 2, lineWidth: 1.5 };
 }
 
+/** Returns the values of the gridlines, top to bottom and evenly spaced. */
+export function listTickValues(series: TrendSeries): [max: number, middle: number, min: number] {
+  const { min, max } = computeValueAxis(series);
+  return [max, (min + max) / 2, min];
+}
+
 /** Returns the SVG paths of `series`, in a plot of `width` by `PLOT_HEIGHT` points. */
 export function computeTrendGeometry(
   series: TrendSeries,
   dayCount: number,
   width: number,
 ): TrendGeometry {
-  const { min, max } = computeValueAxis(series);
-  const tickValues = [max, (min + max) / 2, min];
+  const tickValues = listTickValues(series);
+  const [max, , min] = tickValues;
   // Each day has a column of equal width, with its point at the centre.
   const scaleX = createLinearScale(
     [-0.5, dayCount - 0.5],
@@ -53,7 +57,6 @@ export function computeTrendGeometry(
 
   return {
     ...getStrokeSizes(dayCount),
-    tickValues,
     gridPath: tickValues.map((value) => `M0,${scaleY(value)}H${width}`).join(''),
     dotsPath: series.dailyPoints.map((point) => `M${formatPoint(point)}h0.01`).join(''),
     averagePath: series.averageSegments

@@ -1,10 +1,11 @@
+import { METRIC_LABELS } from '@/lib/constants/labels';
 import type { TrendSeries } from '@/lib/domain/trendSeries';
-import { formatSpokenMetricValue, METRIC_LABELS } from '@/lib/utils/metricFormat';
+import { getMeasure } from '@/lib/utils/measures';
 import { formatCount } from '@/lib/utils/numberFormat';
 
 /** Returns the sentences that a screen reader speaks in place of the chart. */
 export function formatTrendSummary(series: TrendSeries, dayCount: number): string {
-  const formatValue = (value: number): string => formatSpokenMetricValue(series.metric, value);
+  const formatValue = getMeasure(series.metric).formatSpoken;
   const values = series.dailyPoints.map((point) => point.value);
   const sentences = [
     `${METRIC_LABELS[series.metric]}, logged on ${values.length} of the last ${formatCount(dayCount, 'day')}.`,

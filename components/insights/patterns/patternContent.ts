@@ -1,8 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { ColorName, Tone } from '@/lib/constants/colors';
 import { MIN_EXERCISE_MINUTES, type PatternId } from '@/lib/domain/insights/patterns';
-
-import { RATING_MEASURE, SLEEP_MEASURE, type Measure } from '../measures';
+import { RATING_MEASURE, SLEEP_MEASURE, type Measure } from '@/lib/utils/measures';
 
 interface GroupContent {
   label: string;

@@ -1,12 +1,14 @@
 import { RATING_RANGE } from '@/lib/domain/checkIn';
 import { MINUTES_PER_HOUR } from '@/lib/domain/clockTime';
+import type { Metric } from '@/lib/domain/metrics';
+
 import {
   formatAverageRating,
   formatDuration,
   formatHours,
   formatSpokenHours,
   formatSpokenRating,
-} from '@/lib/utils/numberFormat';
+} from './numberFormat';
 
 /** How a kind of value is written and drawn. */
 export interface Measure {
@@ -31,3 +33,7 @@ export const SLEEP_MEASURE: Measure = {
   formatDifference: (minutes) => formatDuration(Math.round(minutes)),
   axisMax: 10 * MINUTES_PER_HOUR,
 };
+
+export function getMeasure(metric: Metric): Measure {
+  return metric === 'sleep' ? SLEEP_MEASURE : RATING_MEASURE;
+}
